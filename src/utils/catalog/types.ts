@@ -1,0 +1,112 @@
+export type ElementCategory =
+  | 'alkali'
+  | 'alkaline-earth'
+  | 'transition'
+  | 'post-transition'
+  | 'metalloid'
+  | 'nonmetal'
+  | 'halogen'
+  | 'noble-gas'
+  | 'lanthanide'
+  | 'actinide'
+  | 'unknown';
+
+export type Phase = 'solid' | 'liquid' | 'gas';
+export type PhysicalState = Phase | 'aqueous' | 'unknown';
+export type DensityUnit = 'g/cm3' | 'g/L';
+
+export interface PhysicalProperties {
+  stateAt25C: PhysicalState;
+  meltingPointC: number | null;
+  boilingPointC: number | null;
+  /** For a gas, the ideal-gas value in g/L at 25 °C and 1 atm. */
+  densityValue: number | null;
+  densityUnit: DensityUnit;
+  /** At 1 atm the solid turns into gas: boilingPointC is the sublimation point. */
+  sublimes: boolean;
+  /** The transition that decomposition replaces or accompanies. */
+  decomposesOn: 'melting' | 'boiling' | null;
+}
+
+export interface Isotope {
+  massNumber: number;
+  abundancePercent: number;
+}
+
+export interface Element extends PhysicalProperties {
+  atomicNumber: number;
+  symbol: string;
+  name: string;
+  /** In g/mol. Without a standard atomic weight, the mass number of a long-lived isotope. */
+  atomicMass: number;
+  hasStandardAtomicWeight: boolean;
+  /** Pauling scale. */
+  electronegativity: number | null;
+  /** In kJ/mol. Null when unmeasured or when no stable anion exists. */
+  electronAffinity: number | null;
+  /** First ionization energy in kJ/mol. */
+  ionizationEnergy: number | null;
+  atomicRadiusPm: number | null;
+  category: ElementCategory;
+  group: number | null;
+  period: number;
+  /** 1-based. Rows 1 to 7 are the periods, 8 the lanthanides and 9 the actinides. */
+  gridRow: number;
+  /** 1-based. The lanthanides and actinides fill columns 3 to 17. */
+  gridCol: number;
+  /** For example "[He] 2s2 2p5". */
+  electronConfiguration: string;
+  /** Innermost shell first. */
+  electronsPerShell: number[];
+  /** The main oxidation states, ascending. */
+  oxidationStates: number[];
+  /** The other known oxidation states, ascending. */
+  rareOxidationStates: number[];
+  naturalIsotopes: Isotope[];
+  /** Null for an element known since antiquity. */
+  discoveryYear: number | null;
+}
+
+/** Standard values at 25 °C, per mole of the substance's formula. */
+export interface Thermochemistry {
+  formationEnthalpyKjPerMol: number | null;
+  entropyJPerMolK: number | null;
+}
+
+export type DataSource =
+  | 'crc-inorganic'
+  | 'crc-organic'
+  | 'crc-molar-volume'
+  | 'crc-thermodynamics'
+  | 'open-notebook'
+  | 'wikidata'
+  | 'pubchem'
+  | 'ideal-gas';
+
+export type SourcedProperty = 'meltingPoint' | 'boilingPoint' | 'density' | 'thermochemistry';
+
+export interface Substance extends PhysicalProperties {
+  id: string;
+  name: string;
+  /** Most familiar first. */
+  synonyms: string[];
+  /** The conventional formula in plain form, such as "CuSO4·5H2O". */
+  formula: string;
+  molarMass: number;
+  elementSymbol: string | null;
+  casNumber: string | null;
+  /** 0 is the most common substance. Equal to the index in Catalog.substances. */
+  commonnessRank: number;
+  /** True when the bare formula clearly means this substance and not one of its isomers. */
+  isDefaultIsomer: boolean;
+  thermochemistry: Partial<Record<Phase, Thermochemistry>>;
+  sources: Partial<Record<SourcedProperty, DataSource>>;
+}
+
+export interface Catalog {
+  readonly dataVersion: number;
+  /** Ordered by atomic number. */
+  readonly elements: Element[];
+  /** Most common first. Decoded on first access. */
+  readonly substances: Substance[];
+}
