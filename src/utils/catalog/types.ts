@@ -46,6 +46,7 @@ export interface Element extends PhysicalProperties {
   electronAffinity: number | null;
   /** First ionization energy in kJ/mol. */
   ionizationEnergy: number | null;
+  /** The single-bond covalent radius. */
   atomicRadiusPm: number | null;
   category: ElementCategory;
   group: number | null;

@@ -1,0 +1,21 @@
+const ZERO_CELSIUS_IN_KELVIN = 273.15;
+/** RT/p at 25 °C and 1 atm. */
+const IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL = 24.4654;
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  // Adding 0 turns -0 into 0.
+  return Number(value.toFixed(decimalCount)) + 0;
+}
+
+export function roundToSignificantFigures(value: number, figureCount: number): number {
+  return Number(value.toPrecision(figureCount));
+}
+
+export function convertKelvinToCelsius(temperatureK: number | null): number | null {
+  return temperatureK === null ? null : roundToDecimals(temperatureK - ZERO_CELSIUS_IN_KELVIN, 2);
+}
+
+/** In g/L at 25 °C and 1 atm. */
+export function computeIdealGasDensity(molarMass: number): number {
+  return roundToSignificantFigures(molarMass / IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL, 4);
+}
