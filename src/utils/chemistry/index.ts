@@ -1,0 +1,4 @@
+export { balanceEquation, type BalanceResult } from './balancing/balanceEquation';
+export type { EquationError, ErrorCause, Suggestion, SuggestionKind } from './equationError';
+export { getHillFormula } from './getHillFormula';
+export { findFormulaReadings, parseFormula, type FormulaResult } from './parsing/parseFormula';

@@ -1,0 +1,11 @@
+import { createFailure, type Failure } from '../equationError';
+import { getSourceRange, type NormalizedText } from './normalizeText';
+import type { NotationError } from './NotationError';
+
+export function toFailure({ errorCause, range }: NotationError, source: NormalizedText): Failure {
+  return range
+    ? createFailure(errorCause, getSourceRange(source, { start: range.start, end: range.end }), [
+        source.text.slice(range.start, range.end),
+      ])
+    : createFailure(errorCause);
+}
