@@ -1,0 +1,19 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import { useColors, type ColorName } from '../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ name, color = 'textSecondary', size = 22 }: IconProps): ReactElement {
+  const colors = useColors();
+  return <MaterialDesignIcons aria-hidden name={name} color={colors[color]} size={size} />;
+}

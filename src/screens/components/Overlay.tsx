@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING, useColors } from '../theme';
+
+const ANIMATION_DURATION_MS = 200;
+/** A backdrop that fades out for longer than this flickers as the modal unmounts. */
+const MINIMUM_DURATION_MS = 1;
+
+export interface OverlayProps {
+  isVisible: boolean;
+  /** The accessible name of the dialog. */
+  title: string;
+  /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
+  onClose: () => void;
+  /** Called once the overlay is gone. iOS cannot present another overlay before then. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+export function Overlay({
+  isVisible,
+  title,
+  onClose,
+  onHidden = () => {},
+  alignment,
+  children,
+}: OverlayProps & { alignment: 'bottom' | 'center' }): ReactElement {
+  const colors = useColors();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const durationMs = useReducedMotion() ? MINIMUM_DURATION_MS : ANIMATION_DURATION_MS;
+
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn={alignment === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={alignment === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      customBackdrop={<View style={[styles.layer, { backgroundColor: colors.backdrop }]} />}
+      backdropOpacity={1}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={MINIMUM_DURATION_MS}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <GestureHandlerRootView>
+        <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.layer, styles[alignment], { paddingTop: insets.top + SPACING.md }]}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+});
