@@ -1,0 +1,9 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/api/native/createNativeServices';
+import { App } from './src/App';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import type { Services } from './api/services';
+import { ErrorBoundary } from './screens/components/ErrorBoundary';
+import { ToastHost } from './screens/components/ToastHost';
+import { RootNavigator } from './screens/navigation/RootNavigator';
+import { ThemeProvider } from './screens/theme';
+import { createAppStore } from './store/createAppStore';
+import { sessionReset } from './store/sessionReset';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeProvider>
+            <ErrorBoundary onRecover={() => store.dispatch(sessionReset())}>
+              <RootNavigator />
+              <ToastHost />
+            </ErrorBoundary>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

@@ -1,0 +1,16 @@
+import '@shopify/flash-list/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+// The library's mock has no insets; these are those of a phone with a notch and a home indicator.
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}));
+
+setUpTests();
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
