@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { WorkedStep } from '../../utils/format/workedStep';
+import { createThemedStyles, RADII, SPACING } from '../theme';
+import { AppText } from './AppText';
+
+export function StepList({ steps }: { steps: WorkedStep[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="list" style={styles.list}>
+      {steps.map((step, stepIndex) => (
+        <View key={stepIndex} role="listitem" style={styles.step}>
+          <View style={styles.badge}>
+            <AppText variant="label" color="accent">
+              {stepIndex + 1}
+            </AppText>
+          </View>
+          <View style={styles.content}>
+            <AppText variant="strong">{step.title}</AppText>
+            {step.lines.map(({ text, result }, lineIndex) => (
+              <AppText key={lineIndex} color="textSecondary">
+                {text}
+                {result !== undefined && (
+                  <AppText variant="bodyMedium" color="accent">
+                    {` ${`= ${result}`.replaceAll(' ', '\u00A0')}`}
+                  </AppText>
+                )}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: { gap: SPACING.lg },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  badge: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentSurface,
+  },
+  content: { flex: 1, gap: 6 },
+}));
