@@ -1,7 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buildSubstances } from './buildSubstances';
 import { buildElement } from './elements/buildElement';
 import { readMendeleevElements } from './elements/readMendeleevElements';
+import { encodeSubstances } from './encodeSubstances';
+import { formatBuildReport } from './formatBuildReport';
+import { readTeachingSubstances } from './overrides/readTeachingSubstances';
+import { readIdentities } from './sources/readIdentities';
+import { readPropertyTables } from './sources/readPropertyTables';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/api/catalog');
 
@@ -13,7 +19,18 @@ function writeRecords(fileName: string, records: unknown[]): void {
 
 async function buildCatalog(sourceDirectory: string): Promise<void> {
   const elementSources = await readMendeleevElements(sourceDirectory);
-  writeRecords('elements.json', elementSources.map(buildElement));
+  const elements = elementSources.map(buildElement);
+  const packageDirectory = path.join(sourceDirectory, 'chemicals');
+  const tables = {
+    ...readPropertyTables(packageDirectory),
+    identity: readIdentities(packageDirectory),
+    teaching: readTeachingSubstances(),
+    element: new Map(elementSources.map((source, index) => [source.casNumber, elements[index]])),
+  };
+  const { substances, droppedRecords } = buildSubstances(tables, elements);
+  writeRecords('elements.json', elements);
+  writeRecords('substances.json', encodeSubstances(substances));
+  console.log(formatBuildReport(substances, droppedRecords));
 }
 
 const [sourceDirectory] = process.argv.slice(2);

@@ -1,6 +1,6 @@
 import type { PhysicalState } from '../../src/utils/catalog/types';
 
-const ROOM_TEMPERATURE_C = 25;
+export const ROOM_TEMPERATURE_C = 25;
 
 /** One transition point fixes the state only when it lies on the far side of 25 °C. */
 export function getStateAt25C(

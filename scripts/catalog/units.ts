@@ -1,6 +1,8 @@
-const ZERO_CELSIUS_IN_KELVIN = 273.15;
+export const ZERO_CELSIUS_IN_KELVIN = 273.15;
 /** RT/p at 25 °C and 1 atm. */
-const IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL = 24.4654;
+export const IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL = 24.4654;
+/** Every gas is lighter than this, and every liquid and solid is heavier. */
+export const MAX_GAS_DENSITY_G_PER_CM3 = 0.03;
 
 export function roundToDecimals(value: number, decimalCount: number): number {
   // Adding 0 turns -0 into 0.

@@ -82,6 +82,7 @@ export type DataSource =
   | 'open-notebook'
   | 'wikidata'
   | 'pubchem'
+  | 'mendeleev'
   | 'ideal-gas';
 
 export type SourcedProperty = 'meltingPoint' | 'boilingPoint' | 'density' | 'thermochemistry';
