@@ -8,3 +8,4 @@ export {
   type ReactionEnthalpy,
   type ReactionEnthalpyResult,
 } from './thermochemistry/computeReactionEnthalpy';
+export { computeStoichiometry } from './stoichiometry/computeStoichiometry';

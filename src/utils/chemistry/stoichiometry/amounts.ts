@@ -11,7 +11,7 @@ export interface Material {
   concentrationMolPerL?: number;
   /** Of the material as it is measured out: for an aqueous one, the solution's density. */
   densityGPerMl?: number;
-  /** The mass percentage of the substance in the material. Unused beside a concentration. */
+  /** By mass; for the volume of a gas, by volume. Unused beside a concentration. */
   purityPercent?: number;
 }
 
