@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0C1217</color>
+    <color name="accent">#5FE3CF</color>
+</resources>
