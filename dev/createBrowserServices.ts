@@ -10,6 +10,11 @@ export function createBrowserServices(): Services {
     },
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     share: { shareText: async text => window.alert(text) },
+    appearance: {
+      setTheme: theme => {
+        document.documentElement.style.colorScheme = theme === 'system' ? '' : theme;
+      },
+    },
     createId: () => crypto.randomUUID(),
     getCurrentTime: () => new Date(),
   };

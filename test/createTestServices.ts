@@ -6,6 +6,7 @@ export function createTestServices(storage = createMemoryStorage()) {
     storage,
     clipboard: { copyText: jest.fn().mockResolvedValue(undefined) },
     share: { shareText: jest.fn().mockResolvedValue(undefined) },
+    appearance: { setTheme: jest.fn() },
     createId: randomUUID,
     getCurrentTime: () => new Date(2027, 0, 10, 12),
   };

@@ -9,6 +9,8 @@ export interface Services {
   storage: Storage;
   clipboard: { copyText(text: string): Promise<void> };
   share: { shareText(text: string): Promise<void> };
+  /** Sets the theme of the parts that the system draws, such as the keyboard and the share sheet. */
+  appearance: { setTheme(theme: 'system' | 'light' | 'dark'): void };
   createId(): string;
   getCurrentTime(): Date;
 }

@@ -1,14 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TemperatureUnit } from '../utils/format/formatTemperature';
 
+export const SIG_FIGS_CHOICES = [3, 4, 5, 6];
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
 export interface Settings {
   gasConditions: 'STP' | 'SATP';
   sigFigs: number;
   tempUnit: TemperatureUnit;
-  theme: 'system' | 'light' | 'dark';
+  theme: ThemePreference;
 }
 
-const initialState: Settings = { gasConditions: 'STP', sigFigs: 4, tempUnit: 'C', theme: 'system' };
+/** Only what the user has chosen, so that a default never overrides a value that is read later. */
+export type SettingsState = Partial<Settings>;
+
+const initialState: SettingsState = {};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -20,10 +27,10 @@ export const settingsSlice = createSlice({
     }),
   },
   selectors: {
-    selectDefaultGasConditions: state => state.gasConditions,
-    selectSigFigs: state => state.sigFigs,
-    selectTemperatureUnit: state => state.tempUnit,
-    selectThemePreference: state => state.theme,
+    selectDefaultGasConditions: state => state.gasConditions ?? 'STP',
+    selectSigFigs: state => state.sigFigs ?? 4,
+    selectTemperatureUnit: state => state.tempUnit ?? 'C',
+    selectThemePreference: state => state.theme ?? 'system',
   },
 });
 

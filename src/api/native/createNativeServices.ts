@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import uuid from 'react-native-uuid';
 import type { Services } from '../services';
 
@@ -15,6 +15,9 @@ export function createNativeServices(): Services {
       shareText: async text => {
         await Share.share({ message: text });
       },
+    },
+    appearance: {
+      setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     },
     createId: () => uuid.v4(),
     getCurrentTime: () => new Date(),
