@@ -1,0 +1,83 @@
+import { Fragment, type ReactElement } from 'react';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTemperatureUnit } from '../../../store/settingsSlice';
+import { ELEMENT_PROPERTIES } from '../../../utils/catalog/elementProperties';
+import type { Element } from '../../../utils/catalog/types';
+import { formatDiscoveryYear, formatOxidationStates } from '../../../utils/format/formatElement';
+import { formatReferenceValue, MISSING_VALUE } from '../../../utils/format/formatNumber';
+import { formatTemperature } from '../../../utils/format/formatTemperature';
+import { DENSITY_UNIT_SYMBOLS, STATE_LABELS } from '../../../utils/format/physicalLabels';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { PropertyGrid, PropertyTile } from '../../components/PropertyTile';
+
+const KEY_PROPERTIES = [
+  ELEMENT_PROPERTIES.atomicMass,
+  ELEMENT_PROPERTIES.electronegativity,
+  ELEMENT_PROPERTIES.electronAffinity,
+  { ...ELEMENT_PROPERTIES.ionizationEnergy, name: 'First ionization' },
+];
+
+function formatQuantity(value: number | null, unit: string): string {
+  return value === null ? MISSING_VALUE : `${formatReferenceValue(value)} ${unit}`;
+}
+
+function DetailCard({ rows }: { rows: Record<string, string> }): ReactElement {
+  return (
+    <Card>
+      {Object.entries(rows).map(([name, value], index) => (
+        <Fragment key={name}>
+          {index > 0 && <Divider />}
+          <DetailRow name={name} value={value} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+export function KeyFigures({ element }: { element: Element }): ReactElement {
+  const temperatureUnit = useAppSelector(selectTemperatureUnit);
+  return (
+    <PropertyGrid>
+      {KEY_PROPERTIES.map(({ name, formatValue, getUnit }) => (
+        <PropertyTile
+          key={name}
+          name={name}
+          value={formatValue(element, temperatureUnit)}
+          unit={getUnit(temperatureUnit)}
+        />
+      ))}
+    </PropertyGrid>
+  );
+}
+
+export function SubstanceCard({ element }: { element: Element }): ReactElement {
+  const temperatureUnit = useAppSelector(selectTemperatureUnit);
+  const { stateAt25C, meltingPointC, boilingPointC, sublimes, densityValue, densityUnit } = element;
+  // A solid that sublimes at 1 atm melts only at a higher pressure.
+  const meltingNote = sublimes && meltingPointC !== null ? ' (under pressure)' : '';
+  const boilingNote = sublimes ? ' (sublimes)' : '';
+  const densityNote = stateAt25C === 'gas' ? ' (ideal gas, 25 °C)' : '';
+  const rows = {
+    'State at 25 °C': stateAt25C === 'unknown' ? MISSING_VALUE : STATE_LABELS[stateAt25C],
+    'Melting point': formatTemperature(meltingPointC, temperatureUnit) + meltingNote,
+    'Boiling point': formatTemperature(boilingPointC, temperatureUnit) + boilingNote,
+    Density: formatQuantity(densityValue, DENSITY_UNIT_SYMBOLS[densityUnit]) + densityNote,
+  };
+  return <DetailCard rows={rows} />;
+}
+
+export function AtomCard({ element }: { element: Element }): ReactElement {
+  const { oxidationStates, rareOxidationStates, hasStandardAtomicWeight, atomicMass } = element;
+  const rows = {
+    'Oxidation states': formatOxidationStates(oxidationStates),
+    ...(rareOxidationStates.length > 0 && {
+      'Less common states': formatOxidationStates(rareOxidationStates),
+    }),
+    'Covalent radius': formatQuantity(element.atomicRadiusPm, 'pm'),
+    'Standard atomic weight': formatReferenceValue(hasStandardAtomicWeight ? atomicMass : null),
+    Discovered: formatDiscoveryYear(element.discoveryYear),
+  };
+  return <DetailCard rows={rows} />;
+}

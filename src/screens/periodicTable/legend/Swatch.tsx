@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+export function Swatch({ color, size }: { color: string; size: number }): ReactElement {
+  return (
+    <View style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor: color }} />
+  );
+}
