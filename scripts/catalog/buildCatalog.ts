@@ -5,6 +5,7 @@ import { buildElement } from './elements/buildElement';
 import { readMendeleevElements } from './elements/readMendeleevElements';
 import { encodeSubstances } from './encodeSubstances';
 import { formatBuildReport } from './formatBuildReport';
+import { buildSubstanceIndex } from './index/buildSubstanceIndex';
 import { readTeachingSubstances } from './overrides/readTeachingSubstances';
 import { readIdentities } from './sources/readIdentities';
 import { readPropertyTables } from './sources/readPropertyTables';
@@ -15,6 +16,11 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/api/catalog');
 function writeRecords(fileName: string, records: unknown[]): void {
   const lines = records.map(record => JSON.stringify(record));
   fs.writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `[\n${lines.join(',\n')}\n]\n`);
+}
+
+function writeFields(fileName: string, fields: object): void {
+  const lines = Object.entries(fields).map(([key, value]) => `"${key}":${JSON.stringify(value)}`);
+  fs.writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `{\n${lines.join(',\n')}\n}\n`);
 }
 
 async function buildCatalog(sourceDirectory: string): Promise<void> {
@@ -29,7 +35,8 @@ async function buildCatalog(sourceDirectory: string): Promise<void> {
   };
   const { substances, droppedRecords } = buildSubstances(tables, elements);
   writeRecords('elements.json', elements);
-  writeRecords('substances.json', encodeSubstances(substances));
+  writeFields('substances.json', encodeSubstances(substances));
+  writeFields('substanceIndex.json', buildSubstanceIndex(substances, elements, tables.identity));
   console.log(formatBuildReport(substances, droppedRecords));
 }
 

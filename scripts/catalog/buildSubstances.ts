@@ -2,6 +2,7 @@ import type { Catalog, Element, Substance } from '../../src/utils/catalog/types'
 import { addElementMolecules } from './addElementMolecules';
 import { resolveFormula } from './formulas/resolveFormula';
 import { groupBy } from './groupBy';
+import { createElementCatalog } from './index/buildSubstanceIndex';
 import { joinSourceTables } from './joinSourceTables';
 import { assignNames } from './names/assignNames';
 import { chooseNames } from './names/chooseNames';
@@ -81,7 +82,7 @@ export function buildSubstances(
   tables: SourceTables,
   elements: Element[],
 ): { substances: Substance[]; droppedRecords: DroppedRecord[] } {
-  const catalog: Catalog = { dataVersion: 0, elements, substances: [] };
+  const catalog = createElementCatalog(elements);
   const records = addElementMolecules(joinSourceTables(tables));
   const vocabulary = createNameVocabulary(records);
   const droppedRecords: DroppedRecord[] = [];

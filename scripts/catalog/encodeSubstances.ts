@@ -1,45 +1,36 @@
-import {
-  DATA_SOURCES,
-  type EncodedSubstance,
-  FLAGS,
-  PHASES,
-  SOURCED_PROPERTIES,
-  STATES,
-} from '../../src/api/catalog/decodeSubstances';
-import type { Substance } from '../../src/utils/catalog/types';
+import type { EncodedSubstances, SharedFields } from '../../src/api/catalog/decodeSubstances';
+import type { Phase, Substance } from '../../src/utils/catalog/types';
 
-function encodeSubstance(substance: Substance): EncodedSubstance {
-  const flags =
-    (substance.isDefaultIsomer ? FLAGS.isDefaultIsomer : 0) |
-    (substance.sublimes ? FLAGS.sublimes : 0) |
-    (substance.decomposesOn === 'melting' ? FLAGS.decomposesOnMelting : 0) |
-    (substance.decomposesOn === 'boiling' ? FLAGS.decomposesOnBoiling : 0);
-  const sourceDigits = SOURCED_PROPERTIES.map(property => {
-    const source = substance.sources[property];
-    return source === undefined ? '-' : DATA_SOURCES.indexOf(source);
-  });
-  const row: EncodedSubstance = [
-    [substance.name, ...substance.synonyms].join('|'),
-    substance.formula,
-    substance.molarMass,
-    substance.id,
-    STATES.indexOf(substance.stateAt25C),
-    substance.meltingPointC,
-    substance.boilingPointC,
-    substance.densityValue,
-    flags,
-    sourceDigits.join(''),
-  ];
-  const thermochemistry = PHASES.flatMap(phase => [
-    substance.thermochemistry[phase]?.formationEnthalpyKjPerMol ?? null,
-    substance.thermochemistry[phase]?.entropyJPerMolK ?? null,
-  ]);
-  if (substance.elementSymbol !== null || thermochemistry.some(value => value !== null)) {
-    row.push(thermochemistry, substance.elementSymbol);
-  }
-  return row;
+const PHASES: Phase[] = ['solid', 'liquid', 'gas'];
+
+function getSharedFields(substance: Substance): SharedFields {
+  const { stateAt25C, isDefaultIsomer, sublimes, decomposesOn, elementSymbol, sources } = substance;
+  return { stateAt25C, isDefaultIsomer, sublimes, decomposesOn, elementSymbol, sources };
 }
 
-export function encodeSubstances(substances: Substance[]): EncodedSubstance[] {
-  return substances.map(encodeSubstance);
+function encodeThermochemistry(
+  { thermochemistry }: Substance,
+  rank: number,
+): EncodedSubstances['thermochemistry'] {
+  return PHASES.flatMap(phase => {
+    const values = thermochemistry[phase];
+    return values ? [[rank, phase, values.formationEnthalpyKjPerMol, values.entropyJPerMolK]] : [];
+  });
+}
+
+export function encodeSubstances(substances: Substance[]): EncodedSubstances {
+  const sharedTexts = substances.map(substance => JSON.stringify(getSharedFields(substance)));
+  const distinctTexts = [...new Set(sharedTexts)];
+  return {
+    names: substances.map(({ name, synonyms }) => [name, ...synonyms].join('|')),
+    formulas: substances.map(substance => substance.formula),
+    molarMasses: substances.map(substance => substance.molarMass),
+    casNumbers: substances.map(substance => substance.id),
+    meltingPointsC: substances.map(substance => substance.meltingPointC),
+    boilingPointsC: substances.map(substance => substance.boilingPointC),
+    densityValues: substances.map(substance => substance.densityValue),
+    sharedFieldIndexes: sharedTexts.map(text => distinctTexts.indexOf(text)),
+    sharedFields: distinctTexts.map(text => JSON.parse(text)),
+    thermochemistry: substances.flatMap(encodeThermochemistry),
+  };
 }

@@ -6,119 +6,69 @@ import type {
   Substance,
 } from '../../utils/catalog/types';
 
-/** A row of substances.json. Field names would double the file's size. */
-export type EncodedSubstance = [
+/** The fields that many substances share, stored once per combination. */
+export interface SharedFields {
+  stateAt25C: PhysicalState;
+  isDefaultIsomer: boolean;
+  sublimes: boolean;
+  decomposesOn: Substance['decomposesOn'];
+  elementSymbol: string | null;
+  sources: Partial<Record<SourcedProperty, DataSource>>;
+}
+
+/**
+ * The content of substances.json: one array per field, by commonness rank. Hermes loads an array
+ * of primitives in one instruction, and stores it in less bytecode than an array of records.
+ */
+export interface EncodedSubstances {
   /** The name and the synonyms, separated by "|". */
-  names: string,
-  formula: string,
-  molarMass: number,
-  casNumber: string,
-  stateIndex: number,
-  meltingPointC: number | null,
-  boilingPointC: number | null,
-  densityValue: number | null,
-  flags: number,
-  /** For each of SOURCED_PROPERTIES, an index into DATA_SOURCES or "-". */
-  sourceDigits: string,
-  /** For each of PHASES, the formation enthalpy and the entropy. */
-  thermochemistry?: (number | null)[],
-  elementSymbol?: string | null,
-];
-
-export const PHASES: Phase[] = ['solid', 'liquid', 'gas'];
-export const STATES: PhysicalState[] = [...PHASES, 'aqueous', 'unknown'];
-export const SOURCED_PROPERTIES: SourcedProperty[] = [
-  'meltingPoint',
-  'boilingPoint',
-  'density',
-  'thermochemistry',
-];
-export const DATA_SOURCES: DataSource[] = [
-  'crc-inorganic',
-  'crc-organic',
-  'crc-molar-volume',
-  'crc-thermodynamics',
-  'open-notebook',
-  'wikidata',
-  'pubchem',
-  'mendeleev',
-  'ideal-gas',
-];
-export const FLAGS = {
-  isDefaultIsomer: 1,
-  sublimes: 2,
-  decomposesOnMelting: 4,
-  decomposesOnBoiling: 8,
-};
-
-function decodeThermochemistry(values: (number | null)[]): Substance['thermochemistry'] {
-  const thermochemistry: Substance['thermochemistry'] = {};
-  PHASES.forEach((phase, index) => {
-    const formationEnthalpyKjPerMol = values[2 * index];
-    const entropyJPerMolK = values[2 * index + 1];
-    if (formationEnthalpyKjPerMol !== null || entropyJPerMolK !== null) {
-      thermochemistry[phase] = { formationEnthalpyKjPerMol, entropyJPerMolK };
-    }
-  });
-  return thermochemistry;
+  names: string[];
+  formulas: string[];
+  molarMasses: number[];
+  casNumbers: string[];
+  meltingPointsC: (number | null)[];
+  boilingPointsC: (number | null)[];
+  densityValues: (number | null)[];
+  /** Indexes into sharedFields. */
+  sharedFieldIndexes: number[];
+  sharedFields: SharedFields[];
+  /** Only for the substances and phases that have a value. */
+  thermochemistry: [
+    rank: number,
+    phase: Phase,
+    formationEnthalpyKjPerMol: number | null,
+    entropyJPerMolK: number | null,
+  ][];
 }
 
-function decodeSources(sourceDigits: string): Substance['sources'] {
-  const sources: Substance['sources'] = {};
-  SOURCED_PROPERTIES.forEach((property, index) => {
-    if (sourceDigits[index] !== '-') {
-      sources[property] = DATA_SOURCES[Number(sourceDigits[index])];
-    }
+export function decodeSubstances(encoded: EncodedSubstances): Substance[] {
+  const substances = encoded.names.map((joinedNames, rank): Substance => {
+    const names = joinedNames.split('|');
+    const shared = encoded.sharedFields[encoded.sharedFieldIndexes[rank]];
+    // Each field is named because a spread takes several times as long on Hermes.
+    return {
+      id: encoded.casNumbers[rank],
+      name: names[0],
+      synonyms: names.slice(1),
+      formula: encoded.formulas[rank],
+      molarMass: encoded.molarMasses[rank],
+      elementSymbol: shared.elementSymbol,
+      casNumber: encoded.casNumbers[rank],
+      commonnessRank: rank,
+      isDefaultIsomer: shared.isDefaultIsomer,
+      stateAt25C: shared.stateAt25C,
+      meltingPointC: encoded.meltingPointsC[rank],
+      boilingPointC: encoded.boilingPointsC[rank],
+      densityValue: encoded.densityValues[rank],
+      densityUnit: shared.stateAt25C === 'gas' ? 'g/L' : 'g/cm3',
+      sublimes: shared.sublimes,
+      decomposesOn: shared.decomposesOn,
+      thermochemistry: {},
+      sources: shared.sources,
+    };
   });
-  return sources;
-}
-
-function decodeDecomposition(flags: number): Substance['decomposesOn'] {
-  if (flags & FLAGS.decomposesOnMelting) {
-    return 'melting';
+  for (const [rank, phase, formationEnthalpyKjPerMol, entropyJPerMolK] of encoded.thermochemistry) {
+    substances[rank].thermochemistry[phase] = { formationEnthalpyKjPerMol, entropyJPerMolK };
   }
-  return flags & FLAGS.decomposesOnBoiling ? 'boiling' : null;
-}
-
-function decodeSubstance(row: EncodedSubstance, commonnessRank: number): Substance {
-  const [
-    names,
-    formula,
-    molarMass,
-    casNumber,
-    stateIndex,
-    meltingPointC,
-    boilingPointC,
-    densityValue,
-    flags,
-    sourceDigits,
-    thermochemistry,
-    elementSymbol,
-  ] = row;
-  const [name, ...synonyms] = names.split('|');
-  const stateAt25C = STATES[stateIndex];
-  return {
-    id: casNumber,
-    name,
-    synonyms,
-    formula,
-    molarMass,
-    elementSymbol: elementSymbol ?? null,
-    casNumber,
-    commonnessRank,
-    isDefaultIsomer: (flags & FLAGS.isDefaultIsomer) !== 0,
-    stateAt25C,
-    meltingPointC,
-    boilingPointC,
-    densityValue,
-    densityUnit: stateAt25C === 'gas' ? 'g/L' : 'g/cm3',
-    sublimes: (flags & FLAGS.sublimes) !== 0,
-    decomposesOn: decodeDecomposition(flags),
-    thermochemistry: thermochemistry ? decodeThermochemistry(thermochemistry) : {},
-    sources: decodeSources(sourceDigits),
-  };
-}
-
-export function decodeSubstances(rows: EncodedSubstance[]): Substance[] {
-  return rows.map(decodeSubstance);
+  return substances;
 }

@@ -1,7 +1,7 @@
 import type { Catalog, Element, Substance } from '../../utils/catalog/types';
-import { decodeSubstances, type EncodedSubstance } from './decodeSubstances';
+import { encodedSubstances, substanceIndex } from './bundledSubstances';
+import { decodeSubstances } from './decodeSubstances';
 import elements from './elements.json';
-import encodedSubstances from './substances.json';
 
 /** Raise this with each release whose bundled data has changed. */
 const DATA_VERSION = 1;
@@ -12,8 +12,11 @@ const catalog: Catalog = {
   dataVersion: DATA_VERSION,
   elements: elements as Element[],
   get substances() {
-    substances ??= decodeSubstances(encodedSubstances as EncodedSubstance[]);
+    substances ??= decodeSubstances(encodedSubstances);
     return substances;
+  },
+  get substanceIndex() {
+    return substanceIndex;
   },
 };
 

@@ -1,16 +1,34 @@
 import { getHillFormula } from '../chemistry/getHillFormula';
+import { isLowerCase } from '../chemistry/parsing/characters';
 import type { ParsedFormula } from '../chemistry/types';
-import { getLookupIndex } from './getLookupIndex';
+import { findItemsByKey, findPartitionIndex } from './binarySearch';
 import { getNameKey } from './nameKeys';
+import { readLine } from './search/scanColumn';
 import type { Catalog, Substance } from './types';
 
+const TRAILING_CHARGE = /[+-]\)?$/;
+
 export function findSubstanceById(id: string, catalog: Catalog): Substance | null {
-  return getLookupIndex(catalog).byId.get(id) ?? null;
+  return catalog.substances.find(substance => substance.id === id) ?? null;
 }
 
-/** Matches a whole name or synonym, ignoring case, spelling variants and punctuation. */
+/**
+ * Matches a whole name or synonym, ignoring case, spelling variants and punctuation. Matches by
+ * name precede those by synonym. A name with a charge, such as "sodium+", denotes no substance.
+ */
+export function findSubstancesByName(name: string, catalog: Catalog): Substance[] {
+  if (TRAILING_CHARGE.test(name)) {
+    return [];
+  }
+  const { names, sortedNameOffsets } = catalog.substanceIndex;
+  const getLineKey = (offset: number): string => readLine(names.text, offset).split(' ').join('');
+  return findItemsByKey(sortedNameOffsets, getLineKey, getNameKey(name)).map(
+    offset => catalog.substances[findPartitionIndex(names.offsets, start => start <= offset) - 1],
+  );
+}
+
 export function findSubstanceByName(name: string, catalog: Catalog): Substance | null {
-  return getLookupIndex(catalog).byNameKey.get(getNameKey(name)) ?? null;
+  return findSubstancesByName(name, catalog)[0] ?? null;
 }
 
 /** The substances with the same atoms in any order, most common first. An ion has none. */
@@ -18,15 +36,30 @@ export function findSubstancesByFormula(
   { atomCounts, charge }: Pick<ParsedFormula, 'atomCounts' | 'charge'>,
   catalog: Catalog,
 ): Substance[] {
-  return charge === 0
-    ? (getLookupIndex(catalog).byHillFormula.get(getHillFormula(atomCounts)) ?? [])
-    : [];
+  if (charge !== 0) {
+    return [];
+  }
+  const { hillFormulas, ranksByHillFormula } = catalog.substanceIndex;
+  return findItemsByKey(
+    ranksByHillFormula,
+    rank => hillFormulas[rank],
+    getHillFormula(atomCounts),
+  ).map(rank => catalog.substances[rank]);
+}
+
+function containsSymbol(formula: string, symbol: string): boolean {
+  let index = formula.indexOf(symbol);
+  while (index !== -1 && isLowerCase(formula.charAt(index + symbol.length))) {
+    index = formula.indexOf(symbol, index + 1);
+  }
+  return index !== -1;
 }
 
 /** The element's own forms and its compounds, most common first. */
 export function findSubstancesWithElement(symbol: string, catalog: Catalog): Substance[] {
-  const symbolPattern = new RegExp(`${symbol}(?![a-z])`);
   return catalog.substances.filter(
-    ({ formula }) => formula.includes(symbol) && symbolPattern.test(formula),
+    ({ formula }) =>
+      containsSymbol(formula, symbol) ||
+      (symbol === 'H' && (containsSymbol(formula, 'D') || containsSymbol(formula, 'T'))),
   );
 }

@@ -5,3 +5,6 @@ export {
   findSubstancesWithElement,
 } from './findSubstances';
 export { identifySpecies, type SpeciesIdentity, type TypedSpecies } from './identifySpecies';
+export { filterSubstances, type SubstanceFilter } from './search/filterSubstances';
+export { searchSubstances } from './search/searchSubstances';
+export { suggestQueries } from './search/suggestQueries';

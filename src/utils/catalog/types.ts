@@ -105,10 +105,40 @@ export interface Substance extends PhysicalProperties {
   sources: Partial<Record<SourcedProperty, DataSource>>;
 }
 
+/** Searchable text in one string, since Hermes scans a string far faster than it runs a loop. */
+export interface SearchColumn {
+  /** One line per term, most common substance first. Each word has a space on both sides. */
+  text: string;
+  /** Where each substance's first line starts, by commonness rank. */
+  offsets: number[];
+}
+
+/** Computed by the catalog build, because building it on a phone takes seconds. */
+export interface SubstanceIndex {
+  /** A line for the name, then one for each synonym, as split by splitNameWords. */
+  names: SearchColumn;
+  /** A line for the formula, in lower case. */
+  formulas: SearchColumn;
+  /** The offsets of the lines in names.text, sorted by name key. */
+  sortedNameOffsets: number[];
+  /** By commonness rank. */
+  hillFormulas: string[];
+  /** Every commonness rank, sorted by Hill formula. */
+  ranksByHillFormula: number[];
+  /** Every commonness rank, sorted by CAS number as text. */
+  ranksByCasNumber: number[];
+  /** By commonness rank: the result of hashStructure, or UNKNOWN_STRUCTURE. */
+  structureHashes: number[];
+  /** The words that spelling suggestions draw on, by length, most common first. */
+  wordsByLength: string[][];
+}
+
 export interface Catalog {
   readonly dataVersion: number;
   /** Ordered by atomic number. */
   readonly elements: Element[];
   /** Most common first. Decoded on first access. */
   readonly substances: Substance[];
+  /** Loaded on first access. */
+  readonly substanceIndex: SubstanceIndex;
 }

@@ -1,0 +1,86 @@
+import { findFormulaReadings } from '../../chemistry/parsing/parseFormula';
+import { findSubstancesByFormula } from '../findSubstances';
+import { splitNameWords } from '../nameKeys';
+import type { Catalog } from '../types';
+import { matchNames } from './matchNames';
+
+export const MIN_CORRECTED_LENGTH = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+const MAX_WORD_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 3;
+
+/** An edit inserts, deletes or replaces a letter, or swaps two neighbors. */
+function isWithinEdits(left: string, right: string, editCount: number): boolean {
+  if (editCount === 0 || left === right) {
+    return left === right;
+  }
+  if (Math.abs(left.length - right.length) > editCount) {
+    return false;
+  }
+  let index = 0;
+  while (left[index] === right[index]) {
+    index++;
+  }
+  const matchesAfter = (leftLength: number, rightLength: number): boolean =>
+    isWithinEdits(left.slice(index + leftLength), right.slice(index + rightLength), editCount - 1);
+  const isSwap = left[index] === right[index + 1] && left[index + 1] === right[index];
+  return (
+    matchesAfter(1, 1) || matchesAfter(1, 0) || matchesAfter(0, 1) || (isSwap && matchesAfter(2, 2))
+  );
+}
+
+/** The known words nearest to word, or word itself when it is known or nothing is near. */
+function findNearWords(word: string, wordsByLength: string[][]): string[] {
+  if (word.length < MIN_CORRECTED_LENGTH || wordsByLength[word.length]?.includes(word)) {
+    return [word];
+  }
+  const maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  // A misspelling rarely spoils both ends of a word, and this test is far cheaper than the edits.
+  const start = word[0];
+  const end = word.slice(-3);
+  const candidates = [0, 1, -1, 2, -2].flatMap(difference =>
+    (wordsByLength[word.length + difference] ?? []).filter(
+      candidate => candidate.startsWith(start) || candidate.endsWith(end),
+    ),
+  );
+  const nearWords = candidates.filter(candidate => isWithinEdits(word, candidate, maxEditCount));
+  const nearestWords = nearWords.filter(candidate => isWithinEdits(word, candidate, 1));
+  return [nearestWords, nearWords].find(words => words.length > 0) ?? [word];
+}
+
+function correctSpelling(query: string, catalog: Catalog): string[] {
+  const words = splitNameWords(query);
+  if (words.length > MAX_WORD_COUNT) {
+    return [];
+  }
+  let phrases: string[][] = [[]];
+  for (const word of words) {
+    const nearWords = findNearWords(word, catalog.substanceIndex.wordsByLength);
+    phrases = phrases.flatMap(phrase => nearWords.map(nearWord => [...phrase, nearWord]));
+  }
+  return phrases
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map(phrase => phrase.join(' '))
+    .filter(text => text !== words.join(' '))
+    .flatMap(text =>
+      matchNames(text, catalog.substances, 1, catalog)
+        .slice(0, 1)
+        .map(({ substance }) => ({ text, rank: substance.commonnessRank })),
+    )
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ text }) => text);
+}
+
+/** "H20" for H2O. */
+function correctZeros(query: string, catalog: Catalog): string[] {
+  return query.includes('0')
+    ? findFormulaReadings(query.replace(/0/g, 'O'), catalog)
+        .filter(formula => findSubstancesByFormula(formula, catalog).length > 0)
+        .map(({ formula }) => formula)
+    : [];
+}
+
+/** Near spellings of query, the likeliest first. Each of them finds a substance. */
+export function suggestQueries(query: string, catalog: Catalog): string[] {
+  return [...correctZeros(query, catalog), ...correctSpelling(query, catalog)];
+}
