@@ -4,10 +4,17 @@ import type { FavoritesState } from './favoritesSlice';
 import { isomerChoicesSlice } from './isomerChoicesSlice';
 import type { RecentsState } from './recentsSlice';
 import type { SettingsState } from './settingsSlice';
+import { stoichiometrySlice } from './stoichiometrySlice';
 import { storageSlice } from './storageSlice';
 import { toastsSlice } from './toastsSlice';
 
-const SESSION_SLICES = [equationSlice, isomerChoicesSlice, storageSlice, toastsSlice] as const;
+const SESSION_SLICES = [
+  equationSlice,
+  isomerChoicesSlice,
+  stoichiometrySlice,
+  storageSlice,
+  toastsSlice,
+] as const;
 
 /** These are created per store, because each is bound to a Storage. */
 export type PersistedReducers = {

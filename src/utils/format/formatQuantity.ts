@@ -39,7 +39,9 @@ export function formatQuantity({ value, unit }: Quantity<string>, sigFigs: numbe
 }
 
 /** Formats a quantity that the user entered, without rounding or padding: "4 g", "1 × 10⁹ g". */
-export function formatTypedQuantity({ value, unit }: Quantity<string>): string {
+export function formatTypedQuantity({ value: exactValue, unit }: Quantity<string>): string {
+  // A unit conversion leaves a binary residue in the last digits.
+  const value = Number(exactValue.toPrecision(12));
   const [mantissa, exponentText] = value.toExponential().split('e');
   const exponent = Number(exponentText);
   const numberText =

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { rowStateChosen } from '../../store/stoichiometrySlice';
+import { isElectron } from '../../utils/chemistry/stoichiometry/form/getRowProperties';
+import { formatTerm } from '../../utils/format/formatEquation';
+import { typesetFormula } from '../../utils/format/typesetFormula';
+import { AppText } from '../components/AppText';
+import { SelectField } from '../components/SelectField';
+import { SPACING } from '../theme';
+import { STATE_OPTIONS, type RowModel } from './rowModel';
+
+const HAIR_SPACE = '\u200A';
+
+/** The coefficient, the formula and the state picker. */
+export function RowTitle({ row }: { row: RowModel }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { species, state, rowIndex } = row;
+  const typesetName = typesetFormula(species.formula);
+
+  return (
+    <View style={styles.title}>
+      <AppText
+        role="math"
+        aria-label={formatTerm({ ...species, stateLabel: '' })}
+        variant="value"
+        style={styles.formula}
+      >
+        {species.coefficient !== 1 && (
+          <AppText variant="value" color="accent">
+            {species.coefficient + HAIR_SPACE}
+          </AppText>
+        )}
+        {typesetName}
+      </AppText>
+      {!isElectron(species) && (
+        <SelectField
+          variant="tag"
+          label={`State of ${species.formula}`}
+          title={`State of ${typesetName}`}
+          placeholder="state"
+          options={STATE_OPTIONS}
+          value={state === 'unknown' ? null : state}
+          onChange={value => dispatch(rowStateChosen({ rowIndex, state: value }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The large factor gives the spare width to the title while the field shares its line.
+  title: {
+    flexGrow: 1000,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    maxWidth: '100%',
+    columnGap: SPACING.sm,
+  },
+  formula: { flexShrink: 1 },
+});
