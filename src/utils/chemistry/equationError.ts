@@ -46,10 +46,12 @@ export type SuggestionKind =
   | 'acidic_completion'
   | 'basic_completion'
   | 'electron_completion'
+  | 'water_completion'
   | 'species_removed'
   | 'species_moved'
   | 'separate_reaction'
-  | 'smallest_balance';
+  | 'smallest_balance'
+  | 'other_balance';
 
 export interface Suggestion {
   kind: SuggestionKind;
@@ -72,6 +74,10 @@ export interface Failure {
   error: EquationError;
 }
 
+export function getErrorKind(cause: ErrorCause): EquationErrorKind {
+  return KIND_BY_CAUSE[cause];
+}
+
 export function createFailure(
   cause: ErrorCause,
   range: SourceRange | null = null,
@@ -79,6 +85,6 @@ export function createFailure(
 ): Failure {
   return {
     ok: false,
-    error: { kind: KIND_BY_CAUSE[cause], cause, subjects, range, suggestions: [] },
+    error: { kind: getErrorKind(cause), cause, subjects, range, suggestions: [] },
   };
 }

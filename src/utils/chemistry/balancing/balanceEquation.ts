@@ -1,32 +1,40 @@
 import type { Catalog } from '../../catalog/types';
-import { createFailure, type Failure } from '../equationError';
+import { createFailure, type Failure, type Suggestion } from '../equationError';
 import { MAX_EQUATION_LENGTH } from '../limits';
-import { normalizeText } from '../parsing/normalizeText';
-import { catchNotationError, NotationError } from '../parsing/NotationError';
-import { parseEquation } from '../parsing/parseEquation';
+import { getSourceRange, normalizeText, type NormalizedText } from '../parsing/normalizeText';
+import { NotationError } from '../parsing/NotationError';
 import { toFailure } from '../parsing/toFailure';
+import { findSuggestions } from '../suggestions/findSuggestions';
 import type { BalancedEquation } from '../types';
-import { solveEquation } from './solveEquation';
+import { analyzeEquation, type Analysis, type SolvedEquation } from './analyzeEquation';
+import { checkTypedCoefficients, type CoefficientCheck } from './checkTypedCoefficients';
+import { diagnoseEquation } from './diagnoseEquation';
 
-export type BalanceResult = { ok: true; equation: BalancedEquation } | Failure;
+export interface BalanceSuccess {
+  ok: true;
+  equation: BalancedEquation;
+  /** Null when no coefficient was typed. */
+  coefficientCheck: CoefficientCheck | null;
+}
 
-export function balanceEquation(inputText: string, catalog: Catalog): BalanceResult {
-  if (inputText.length > MAX_EQUATION_LENGTH) {
-    return createFailure('equation_too_long');
+export type BalanceResult = BalanceSuccess | Failure;
+
+function explainFailure(analysis: Analysis, source: NormalizedText): Failure {
+  if (analysis instanceof NotationError) {
+    return toFailure(analysis, source);
   }
-  const source = normalizeText(inputText);
-  const terms = catchNotationError(() => parseEquation(source.text, catalog));
-  if (terms instanceof NotationError) {
-    return toFailure(terms, source);
-  }
-  const { basis, coefficients } = solveEquation(terms);
-  if (!coefficients) {
-    const cause = basis.length > 1 ? 'independent_reactions' : 'zero_coefficient';
-    return createFailure(basis.length === 0 ? 'no_solution' : cause);
-  }
-  if (coefficients.some(coefficient => coefficient > Number.MAX_SAFE_INTEGER)) {
-    return createFailure('number_too_large');
-  }
+  const { cause, subjects, term } = diagnoseEquation(analysis);
+  return createFailure(cause, term ? getSourceRange(source, term.text) : null, subjects);
+}
+
+function addSuggestions({ error }: Failure, suggestions: Suggestion[]): Failure {
+  return { ok: false, error: { ...error, suggestions } };
+}
+
+function createEquation(
+  { terms, basis }: SolvedEquation,
+  coefficients: bigint[],
+): BalancedEquation {
   const species = terms.map(({ text, formula, namedSubstanceId }, index) => ({
     formula: formula.formula,
     atomCounts: formula.atomCounts,
@@ -38,5 +46,23 @@ export function balanceEquation(inputText: string, catalog: Catalog): BalanceRes
     stateLabel: text.stateLabel,
     namedSubstanceId,
   }));
-  return { ok: true, equation: { species, hasOtherBalances: basis.length > 1 } };
+  return { species, hasOtherBalances: basis.length > 1 };
+}
+
+export function balanceEquation(inputText: string, catalog: Catalog): BalanceResult {
+  if (inputText.length > MAX_EQUATION_LENGTH) {
+    return createFailure('equation_too_long');
+  }
+  const source = normalizeText(inputText);
+  const analysis = analyzeEquation(source.text, catalog);
+  if (analysis instanceof NotationError || !analysis.coefficients) {
+    const failure = explainFailure(analysis, source);
+    return addSuggestions(failure, findSuggestions(source.text, analysis, catalog));
+  }
+  const equation = createEquation(analysis, analysis.coefficients);
+  if (!equation.species.every(({ coefficient }) => Number.isSafeInteger(coefficient))) {
+    return createFailure('number_too_large');
+  }
+  const coefficientCheck = checkTypedCoefficients(analysis, analysis.coefficients);
+  return { ok: true, equation, coefficientCheck };
 }

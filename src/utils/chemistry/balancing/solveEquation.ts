@@ -15,6 +15,10 @@ export function getTypedCoefficients(terms: Term[]): bigint[] {
   return scaleToIntegers(terms.map(({ text }) => text.typedCoefficient ?? 1));
 }
 
+export function isConserved({ rows }: ConservationMatrix, coefficients: bigint[]): boolean {
+  return rows.every(row => getDotProduct(row, coefficients) === 0n);
+}
+
 export function solveEquation(terms: Term[]): Solution {
   const matrix = buildMatrix(terms);
   const basis = findNullSpace(matrix.rows, terms.length);
@@ -23,6 +27,6 @@ export function solveEquation(terms: Term[]): Solution {
   const isBalanced =
     candidate !== undefined &&
     candidate.every(coefficient => coefficient > 0n) &&
-    matrix.rows.every(row => getDotProduct(row, candidate) === 0n);
+    isConserved(matrix, candidate);
   return { matrix, basis, coefficients: isBalanced ? candidate : null };
 }

@@ -1,14 +1,15 @@
 import type { SymbolTable } from '../getSymbolTable';
 import { MAX_FORMULA_LENGTH } from '../limits';
 import { isUpperCase } from './characters';
-import { catchNotationError, NotationError } from './NotationError';
-import { readFormula } from './readFormula';
-import type { Formula } from './types';
 
 /** Real formulas have a handful; "cococo…" has exponentially many. */
 const MAX_RECASING_COUNT = 32;
 
-function findSpellings(text: string, symbolTable: SymbolTable): string[] {
+/** Every way to capitalize the letters of text as element symbols. Empty beyond the bound. */
+export function findRecasings(text: string, symbolTable: SymbolTable): string[] {
+  if (text.length > MAX_FORMULA_LENGTH) {
+    return [];
+  }
   const upperText = text.replace(/[a-z]/g, letter => letter.toUpperCase());
   // suffixes[index] holds the spellings of text from index on.
   const suffixes: string[][] = [];
@@ -29,19 +30,4 @@ function findSpellings(text: string, symbolTable: SymbolTable): string[] {
     suffixes[index] = spellings;
   }
   return suffixes[0];
-}
-
-export interface Recasing {
-  text: string;
-  formula: Formula | NotationError;
-}
-
-/** Every way to capitalize text as element symbols, with its reading. Empty beyond the bound. */
-export function findRecasings(text: string, offset: number, symbolTable: SymbolTable): Recasing[] {
-  return (text.length > MAX_FORMULA_LENGTH ? [] : findSpellings(text, symbolTable)).map(
-    spelling => ({
-      text: spelling,
-      formula: catchNotationError(() => readFormula(spelling, offset, symbolTable)),
-    }),
-  );
 }

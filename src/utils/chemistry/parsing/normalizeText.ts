@@ -97,5 +97,5 @@ export function normalizeText(inputText: string): NormalizedText {
 export function getSourceRange({ sourceRanges }: NormalizedText, range: SourceRange): SourceRange {
   return sourceRanges
     ? { start: sourceRanges[range.start].start, end: sourceRanges[range.end - 1].end }
-    : range;
+    : { start: range.start, end: range.end };
 }

@@ -1,21 +1,41 @@
 import type { Catalog } from '../../catalog/types';
 import { getSymbolTable } from '../getSymbolTable';
-import { findArrow } from './findArrow';
-import { NotationError } from './NotationError';
+import type { Side, SourceRange } from '../types';
+import { catchNotationError, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
+import { rejectAmbiguousPeriod } from './rejectAmbiguousPeriod';
+import { rejectZeroForOxygen } from './rejectZeroForOxygen';
+import { repairTerms } from './repairTerms';
 import { splitEquation } from './splitEquation';
-import type { Term } from './types';
+import { splitTerm } from './splitTerm';
+import type { Term, TermText } from './types';
+
+function readTerms(text: string, termTexts: TermText[], catalog: Catalog): Term[] {
+  const symbolTable = getSymbolTable(catalog);
+  const asTyped = catchNotationError(() =>
+    termTexts.map(termText => ({
+      text: termText,
+      formula: readFormula(termText.formulaText, termText.formulaStart, symbolTable),
+      namedSubstanceId: null,
+    })),
+  );
+  const terms =
+    asTyped instanceof NotationError ? repairTerms(text, termTexts, asTyped, catalog) : asTyped;
+  for (const { text: termText, formula, namedSubstanceId } of terms) {
+    if (namedSubstanceId === null) {
+      rejectZeroForOxygen(termText, formula, catalog);
+      rejectAmbiguousPeriod(termText, formula, catalog);
+    }
+  }
+  return terms;
+}
 
 /** Reads the normalized text of an equation, reactants first. */
-export function parseEquation(text: string, catalog: Catalog): Term[] {
-  const arrow = findArrow(text);
-  if (!arrow) {
-    throw new NotationError(text.trim() === '' ? 'empty_input' : 'missing_arrow');
-  }
-  const symbolTable = getSymbolTable(catalog);
-  return splitEquation(text, arrow).map(termText => ({
-    text: termText,
-    formula: readFormula(termText.formulaText, termText.formulaStart, symbolTable),
-    namedSubstanceId: null,
-  }));
+export function parseEquation(text: string, arrow: SourceRange, catalog: Catalog): Term[] {
+  return readTerms(text, splitEquation(text, arrow), catalog);
+}
+
+/** Reads one trimmed term without the rest of its equation. */
+export function parseTerm(termText: string, side: Side, catalog: Catalog): Term {
+  return readTerms(termText, [splitTerm(termText, 0, side)], catalog)[0];
 }

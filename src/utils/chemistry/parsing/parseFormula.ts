@@ -7,6 +7,8 @@ import { findRecasings } from './findRecasings';
 import { normalizeText } from './normalizeText';
 import { catchNotationError, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
+import { rejectAmbiguousPeriod } from './rejectAmbiguousPeriod';
+import { rejectZeroForOxygen } from './rejectZeroForOxygen';
 import { splitStateLabel } from './splitStateLabel';
 import { toFailure } from './toFailure';
 import type { Formula } from './types';
@@ -29,11 +31,15 @@ export function parseFormula(inputText: string, catalog: Catalog): FormulaResult
   }
   const source = normalizeText(inputText);
   const formula = catchNotationError(() => {
-    const text = removeStateLabel(source.text);
-    if (text === '') {
+    const formulaText = removeStateLabel(source.text);
+    if (formulaText === '') {
       throw new NotationError('empty_input');
     }
-    return readFormula(text, source.text.indexOf(text), getSymbolTable(catalog));
+    const formulaStart = source.text.indexOf(formulaText);
+    const reading = readFormula(formulaText, formulaStart, getSymbolTable(catalog));
+    rejectZeroForOxygen({ formulaText, formulaStart }, reading, catalog);
+    rejectAmbiguousPeriod({ formulaText, formulaStart }, reading, catalog);
+    return reading;
   });
   return formula instanceof NotationError
     ? toFailure(formula, source)
@@ -42,19 +48,13 @@ export function parseFormula(inputText: string, catalog: Catalog): FormulaResult
 
 /** The reading as typed, if any, then the readings in other letter cases: "co" gives Co and CO. */
 export function findFormulaReadings(inputText: string, catalog: Catalog): ParsedFormula[] {
-  const asTyped = parseFormula(inputText, catalog);
-  const readings = asTyped.ok ? [asTyped.formula] : [];
   const text = catchNotationError(() => removeStateLabel(normalizeText(inputText).text));
-  if (text instanceof NotationError || text === '') {
-    return readings;
+  if (text instanceof NotationError) {
+    return [];
   }
-  for (const { formula } of findRecasings(text, 0, getSymbolTable(catalog))) {
-    const isNew =
-      !(formula instanceof NotationError) &&
-      readings.every(reading => reading.formula !== formula.formula);
-    if (isNew) {
-      readings.push(toParsedFormula(formula));
-    }
-  }
-  return readings;
+  const spellings = new Set([text, ...findRecasings(text, getSymbolTable(catalog))]);
+  return [...spellings].flatMap(spelling => {
+    const result = parseFormula(spelling, catalog);
+    return result.ok ? [result.formula] : [];
+  });
 }

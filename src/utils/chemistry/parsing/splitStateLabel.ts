@@ -1,5 +1,5 @@
 import type { Species } from '../types';
-import { createEdits, createRange, NotationError } from './NotationError';
+import { createRange, NotationError } from './NotationError';
 
 type StateLabel = Pick<Species, 'state' | 'stateLabel'>;
 
@@ -37,7 +37,7 @@ export function splitStateLabel(
   }
   if (word === 'S' && !detail) {
     const range = createRange(offset + match.index, label.indexOf(')') + 1);
-    throw new NotationError('ambiguous_state', range, createEdits(range, ['(s)', 'S']));
+    throw new NotationError('ambiguous_state', range);
   }
   const initial = word[0].toLowerCase() as keyof typeof STATE_BY_INITIAL;
   const abbreviation = initial === 'a' ? 'aq' : initial;

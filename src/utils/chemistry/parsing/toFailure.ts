@@ -4,7 +4,7 @@ import type { NotationError } from './NotationError';
 
 export function toFailure({ errorCause, range }: NotationError, source: NormalizedText): Failure {
   return range
-    ? createFailure(errorCause, getSourceRange(source, { start: range.start, end: range.end }), [
+    ? createFailure(errorCause, getSourceRange(source, range), [
         source.text.slice(range.start, range.end),
       ])
     : createFailure(errorCause);

@@ -12,13 +12,18 @@ export interface Formula extends ParsedFormula {
   atoms: Atom[];
 }
 
+export interface FormulaText {
+  formulaText: string;
+  /** The offset of formulaText in the normalized text. */
+  formulaStart: number;
+}
+
 /** One term before its formula is read. Offsets refer to the normalized equation. */
-export interface TermText extends SourceRange, Pick<Species, 'side' | 'state' | 'stateLabel'> {
+export interface TermText
+  extends SourceRange, FormulaText, Pick<Species, 'side' | 'state' | 'stateLabel'> {
   typedCoefficient: Count | null;
   /** The coefficient as typed, or "" when absent. */
   coefficientText: string;
-  formulaText: string;
-  formulaStart: number;
 }
 
 export interface Term {
