@@ -60,3 +60,8 @@ body {
     box-shadow: 0 12px 40px rgb(0 0 0 / 25%);
   }
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

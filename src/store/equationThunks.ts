@@ -1,6 +1,6 @@
 import { formatEquation } from '../utils/format/formatEquation';
 import { getBalanceResult } from './equationSelectors';
-import { equationBalanced, equationRejected } from './equationSlice';
+import { equationBalanced, equationRejected, selectDraftText } from './equationSlice';
 import type { AppThunk } from './types';
 
 /** Puts inputText in the Balance field and, when it balances, makes it the current equation. */
@@ -13,4 +13,8 @@ export function submitEquation(inputText: string): AppThunk {
         : equationRejected(inputText),
     );
   };
+}
+
+export function submitDraft(): AppThunk {
+  return (dispatch, getState) => dispatch(submitEquation(selectDraftText(getState())));
 }

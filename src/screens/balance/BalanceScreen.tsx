@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+import { selectBalanceResult } from '../../store/equationSelectors';
+import { selectSubmittedText } from '../../store/equationSlice';
+import { submitDraft, submitEquation } from '../../store/equationThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
+import { BalanceError } from './BalanceError';
+import { BalanceResult } from './BalanceResult';
+import { EquationField, type EquationFieldHandle } from './EquationField';
+import { EquationPreview } from './EquationPreview';
+import { Examples } from './Examples';
+import { HelperKeyboard } from './HelperKeyboard';
+import { NotationHelp } from './NotationHelp';
 
 export function BalanceScreen(): ReactElement {
-  return <Screen title="Balance" />;
+  const dispatch = useAppDispatch();
+  const result = useAppSelector(selectBalanceResult);
+  const submittedText = useAppSelector(selectSubmittedText);
+  const fieldRef = useRef<EquationFieldHandle>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  // Not the field's focus, which a helper key takes for a moment when pressed with a pointer.
+  const [isEditing, setIsEditing] = useState(false);
+
+  const stopEditing = useCallback(() => {
+    fieldRef.current?.blur();
+    setIsEditing(false);
+  }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', stopEditing);
+    return () => subscription.remove();
+  }, [stopEditing]);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [submittedText]);
+
+  function balanceDraft(): void {
+    stopEditing();
+    dispatch(submitDraft());
+  }
+
+  function balanceText(inputText: string): void {
+    stopEditing();
+    dispatch(submitEquation(inputText));
+  }
+
+  return (
+    <Screen
+      title="Balance"
+      headerActions={<NotationHelp onOpen={stopEditing} />}
+      scrollRef={scrollRef}
+      footer={
+        isEditing && (
+          <HelperKeyboard
+            onInsert={text => fieldRef.current?.insertText(text)}
+            onBalance={balanceDraft}
+          />
+        )
+      }
+    >
+      <EquationField
+        ref={fieldRef}
+        isInvalid={result?.ok === false}
+        onFocus={() => setIsEditing(true)}
+        onSubmit={balanceDraft}
+      />
+      {!result && <EquationPreview />}
+      {!isEditing && <Button label="Balance" onPress={balanceDraft} />}
+      {result?.ok === false && (
+        <BalanceError inputText={submittedText ?? ''} error={result.error} onSelect={balanceText} />
+      )}
+      {result?.ok && <BalanceResult result={result} />}
+      {!result?.ok && !submittedText && <Examples onSelect={balanceText} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppDispatch, useCatalog } from '../../store/hooks';
+import { copyText, shareText } from '../../store/textThunks';
+import { classifyReaction } from '../../utils/chemistry';
+import type { BalancedEquation } from '../../utils/chemistry/types';
+import { REACTION_TYPE_LABELS } from '../../utils/format/formatBalanceResult';
+import { formatEquation } from '../../utils/format/formatEquation';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { EquationText } from '../components/EquationText';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { useAnnouncement } from '../components/useAnnouncement';
+import { useOpenTab } from '../components/useAppNavigation';
+import { createThemedStyles, RADII, SPACING } from '../theme';
+
+const MAX_LARGE_TEXT_LENGTH = 64;
+const ACTION_SIZE = 48;
+
+export function ResultCard({ equation }: { equation: BalancedEquation }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const reactionType = classifyReaction(equation, useCatalog());
+  const balancedText = formatEquation(equation);
+  const actionProps = {
+    color: 'resultText',
+    background: 'resultControl',
+    style: styles.action,
+  } as const;
+  useAnnouncement(`Balanced: ${balancedText}`);
+
+  return (
+    <Card variant="result">
+      <View style={styles.header}>
+        <View style={styles.badge}>
+          <Icon name="check-circle" color="resultAccent" size={16} />
+          <AppText variant="label" color="resultAccent">
+            Balanced
+          </AppText>
+        </View>
+        {reactionType && (
+          <AppText variant="label" color="resultSecondary">
+            {REACTION_TYPE_LABELS[reactionType]}
+          </AppText>
+        )}
+      </View>
+      <EquationText
+        species={equation.species}
+        variant={balancedText.length > MAX_LARGE_TEXT_LENGTH ? 'value' : 'result'}
+        surface="result"
+      />
+      <View style={styles.actions}>
+        <Button
+          label="Stoichiometry"
+          icon="calculator-variant-outline"
+          variant="result"
+          onPress={() => openTab('Stoichiometry')}
+          style={styles.mainAction}
+        />
+        <View style={styles.iconActions}>
+          <IconButton
+            label="Copy equation"
+            icon="content-copy"
+            onPress={() => dispatch(copyText(balancedText))}
+            {...actionProps}
+          />
+          <IconButton
+            label="Share equation"
+            icon="share-variant-outline"
+            onPress={() => dispatch(shareText(balancedText))}
+            {...actionProps}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.sm,
+    paddingRight: 10,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.resultControl,
+  },
+  // On a narrow card the icons wrap to a row of their own, and only then stretch.
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  mainAction: { flexGrow: 100, minHeight: ACTION_SIZE, paddingHorizontal: SPACING.sm },
+  iconActions: { flexDirection: 'row', flexGrow: 1, gap: SPACING.sm },
+  action: { flexGrow: 1, minHeight: ACTION_SIZE },
+}));
