@@ -6,6 +6,8 @@ import { FavoritesScreen } from '../favorites/FavoritesScreen';
 import { PeriodicTableScreen } from '../periodicTable/PeriodicTableScreen';
 import type { TabName, TabParams, TabStackParams } from '../routes';
 import { StoichiometryScreen } from '../stoichiometry/StoichiometryScreen';
+import { AmountsScreen } from '../substances/amounts/AmountsScreen';
+import { CompositionScreen } from '../substances/composition/CompositionScreen';
 import { SubstancesScreen } from '../substances/SubstancesScreen';
 
 const Stack = createNativeStackNavigator<TabStackParams>();
@@ -22,6 +24,8 @@ export function TabStack({ route }: BottomTabScreenProps<TabParams>): ReactEleme
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="TabHome" component={HOME_SCREENS[route.name]} />
+      <Stack.Screen name="Amounts" component={AmountsScreen} />
+      <Stack.Screen name="Composition" component={CompositionScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppDispatch } from '../../../store/hooks';
+import { copyText } from '../../../store/textThunks';
+import { formatAnswerText, type ToolAnswer } from '../../../utils/format/amounts/toolAnswer';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { createThemedStyles, SPACING } from '../../theme';
+import { StepsCard } from './StepsCard';
+
+export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { results, instruction, note, steps } = answer;
+
+  return (
+    <>
+      <Card variant="result">
+        <View style={styles.results}>
+          {results.map(({ name, value }) => (
+            <View
+              key={name}
+              accessible
+              role="group"
+              aria-label={`${name}: ${value}`}
+              style={styles.result}
+            >
+              <AppText variant="label" color="resultSecondary">
+                {name}
+              </AppText>
+              <AppText variant={results.length === 1 ? 'result' : 'value'} color="resultAccent">
+                {value}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <View style={styles.footer}>
+          <View style={styles.texts}>
+            {instruction !== undefined && (
+              <AppText variant="heading" color="resultText">
+                {instruction}
+              </AppText>
+            )}
+            {note !== undefined && (
+              <AppText variant="caption" color="resultSecondary">
+                {note}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            label="Copy result"
+            icon="content-copy"
+            iconSize={20}
+            color="resultText"
+            background="resultControl"
+            onPress={() => dispatch(copyText(formatAnswerText(answer)))}
+          />
+        </View>
+      </Card>
+      <StepsCard steps={steps} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  results: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  result: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.resultControl,
+  },
+  texts: { flex: 1, gap: SPACING.xs },
+}));

@@ -1,0 +1,36 @@
+import type { BaseUnit } from '../../chemistry/stoichiometry/units';
+import { formatQuantity, formatTypedQuantity, scaleForDisplay } from '../formatQuantity';
+import type { WorkedStep } from '../workedStep';
+
+export interface NamedValue {
+  name: string;
+  value: string;
+}
+
+export interface ToolAnswer {
+  /** The quantities that were asked for. */
+  results: NamedValue[];
+  /** What to do at the bench. */
+  instruction?: string;
+  note?: string;
+  steps: WorkedStep[];
+}
+
+/** Formats a computed value in the unit that reads best. */
+export function formatScaled(baseValue: number, baseUnit: BaseUnit, sigFigs: number): string {
+  return formatQuantity(scaleForDisplay(baseValue, baseUnit), sigFigs);
+}
+
+/** Formats an entered value without the binary residue of its conversion to unit. */
+export function formatGiven(value: number, unit: string): string {
+  return formatTypedQuantity({ value: Number(value.toPrecision(12)), unit });
+}
+
+export function createStep(title: string, text: string, result: string): WorkedStep {
+  return { title, lines: [{ text, result }] };
+}
+
+export function formatAnswerText({ results, instruction }: ToolAnswer): string {
+  const lines = results.map(({ name, value }) => `${name}: ${value}`);
+  return (instruction ? [...lines, instruction] : lines).join('\n');
+}
