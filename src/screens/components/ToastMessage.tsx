@@ -30,6 +30,7 @@ export function ToastMessage({ toast }: { toast: Toast }): ReactElement {
       {button && (
         <Touchable
           label={button.label}
+          accessibilityHint={message}
           style={styles.button}
           onPress={() => {
             dispatch(toastDismissed(id));

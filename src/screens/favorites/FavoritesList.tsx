@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import type { Favorite } from '../../store/favorite';
+import { deleteFavorite } from '../../store/favoriteThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { openSavedEquation } from '../../store/openSavedEquation';
+import { searchFavorites } from '../../store/searchFavorites';
+import { AppText } from '../components/AppText';
+import { EmptyState } from '../components/EmptyState';
+import { SearchField } from '../components/SearchField';
+import { useOpenTab } from '../components/useAppNavigation';
+import { SPACING } from '../theme';
+import type { FavoriteActionHandler } from './favoriteActions';
+import { FavoriteMenu } from './FavoriteMenu';
+import { FavoriteRow } from './FavoriteRow';
+import { RenameDialog } from './RenameDialog';
+import { StorageNotice } from './StorageNotice';
+
+const MIN_SEARCHABLE_COUNT = 8;
+/** FlashList would otherwise scroll to hide an entry that is added or restored at the top. */
+const SCROLL_ANCHORING = { disabled: true };
+
+export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const [query, setQuery] = useState('');
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const [menuFavorite, setMenuFavorite] = useState<Favorite | null>(null);
+  const [renamedFavorite, setRenamedFavorite] = useState<Favorite | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => searchFavorites(favorites, deferredQuery),
+    [favorites, deferredQuery],
+  );
+
+  const runAction = useCallback<FavoriteActionHandler>(
+    (action, favorite) => {
+      setSwipedId(null);
+      if (action === 'rename') {
+        setRenamedFavorite(favorite);
+      } else if (action === 'delete') {
+        dispatch(deleteFavorite(favorite));
+      } else {
+        Keyboard.dismiss();
+        dispatch(openSavedEquation(favorite));
+        openTab(action === 'balance' ? 'Balance' : 'Stoichiometry');
+      }
+    },
+    [dispatch, openTab],
+  );
+
+  return (
+    <>
+      {(favorites.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
+        <SearchField
+          label="Search favorites"
+          placeholder="Label or formula"
+          value={query}
+          onChangeText={setQuery}
+          containerStyle={styles.searchField}
+        />
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={favorite => favorite.id}
+        renderItem={({ item }) => (
+          <FavoriteRow
+            favorite={item}
+            isSwiped={item.id === swipedId}
+            onSwipe={setSwipedId}
+            onLongPress={setMenuFavorite}
+            onAction={runAction}
+          />
+        )}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => setSwipedId(null)}
+        ListHeaderComponent={StorageNotice}
+        ListEmptyComponent={NoMatches}
+        ListFooterComponent={matches.length > 0 ? GestureHint : null}
+      />
+      {menuFavorite && (
+        <FavoriteMenu
+          favorite={menuFavorite}
+          onHidden={action => {
+            setMenuFavorite(null);
+            if (action) {
+              runAction(action, menuFavorite);
+            }
+          }}
+        />
+      )}
+      {renamedFavorite && (
+        <RenameDialog favorite={renamedFavorite} onHidden={() => setRenamedFavorite(null)} />
+      )}
+    </>
+  );
+}
+
+function NoMatches(): ReactElement {
+  return (
+    <EmptyState
+      icon="magnify"
+      title="No favorite found"
+      message="Try part of a label, or a formula such as H2O."
+    />
+  );
+}
+
+function GestureHint(): ReactElement {
+  return (
+    <AppText variant="caption" color="textSecondary" style={styles.hint}>
+      Swipe left or long press to rename or delete.
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchField: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // The bottom padding lets the last entry scroll clear of an undo toast.
+  hint: { paddingHorizontal: SPACING.lg, paddingBottom: 2 * SPACING.xxl, textAlign: 'center' },
+});
