@@ -19,3 +19,4 @@ export { getAtomBalance, type BalanceRow } from './getAtomBalance';
 export { getBalancingSteps } from './getBalancingSteps';
 export { getSymbolTable } from './getSymbolTable';
 export { previewEquation, type PreviewTerm } from './previewEquation';
+export { suggestRereading } from './suggestions/suggestRereading';

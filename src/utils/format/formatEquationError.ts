@@ -74,6 +74,10 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
     `A letter stands for a number ${position}`,
     'Replace it with the number, as in Fe2O3·3H2O.',
   ],
+  unknown_state: ({ text, position }) => [
+    `Unknown state '${text}' ${position}`,
+    'The states are (s), (l), (g) and (aq).',
+  ],
   oxidation_state: ({ text, position }) => [
     `Oxidation state ${text} ${position}`,
     'Leave it out of a formula, or write an ion with its charge, as in Fe^3+.',
@@ -113,6 +117,10 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
   ambiguous_multiplier: ({ text }) => [
     `What does the number before '${text.replace(/^[\d ]+/, '')}' multiply?`,
     'It could belong to the part before the dot, or to the whole formula.',
+  ],
+  ambiguous_name: ({ text }) => [
+    `Which ${text}?`,
+    'This metal has several oxidation states. Add the Roman numeral.',
   ],
   ambiguous_period: ({ position }) => [
     `What is the period ${position}?`,

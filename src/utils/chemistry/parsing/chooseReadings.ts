@@ -1,12 +1,12 @@
 import type { Catalog } from '../../catalog/types';
+import type { Side } from '../types';
 import { isKnownFormula } from './isKnownFormula';
 import type { Formula, Term } from './types';
 
 const MAX_READINGS_PER_SIDE = 256;
 const MAX_MATCH_COUNT = 256;
 
-interface Option {
-  term: Term;
+interface Option extends Term {
   score: number;
 }
 
@@ -28,17 +28,21 @@ function combineOptions(optionsByTerm: Option[][]): Option[][] | null {
   );
 }
 
-function getElementKey(reading: Option[]): string {
-  const symbols = reading.flatMap(({ term }) => Object.keys(term.formula.atomCounts));
+function getElementKey(terms: Term[]): string {
+  const symbols = terms.flatMap(({ formula }) => Object.keys(formula.atomCounts));
   return [...new Set(symbols)].sort().join();
+}
+
+export function hasSameElements(terms: Term[]): boolean {
+  const getSideKey = (side: Side): string =>
+    getElementKey(terms.filter(({ text }) => text.side === side));
+  return getSideKey('reactant') === getSideKey('product');
 }
 
 function keepBestReadings(readings: Option[][]): Term[][] {
   const scores = readings.map(reading => reading.reduce((sum, { score }) => sum + score, 0));
   const bestScore = Math.max(...scores);
-  return readings
-    .filter((_, index) => scores[index] === bestScore)
-    .map(reading => reading.map(({ term }) => term));
+  return readings.filter((_, index) => scores[index] === bestScore);
 }
 
 /**
@@ -49,12 +53,12 @@ function keepBestReadings(readings: Option[][]): Term[][] {
 export function chooseReadings(alternativesByTerm: Term[][], catalog: Catalog): Term[][] {
   const optionsByTerm = alternativesByTerm.map(terms =>
     terms.map(term => ({
-      term,
+      ...term,
       score: terms.length > 1 ? scoreFormula(term.formula, catalog) : 0,
     })),
   );
   const [reactantReadings, productReadings] = ['reactant', 'product'].map(side =>
-    combineOptions(optionsByTerm.filter(([{ term }]) => term.text.side === side)),
+    combineOptions(optionsByTerm.filter(([{ text }]) => text.side === side)),
   );
   if (!reactantReadings || !productReadings) {
     return [];

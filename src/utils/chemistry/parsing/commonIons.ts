@@ -3,7 +3,11 @@ import type { AtomCounts } from '../types';
 import type { Formula } from './types';
 
 const POLYATOMIC_IONS_BY_CHARGE: [number, string][] = [
-  [1, 'NH4 H3O PH4 NO NO2 VO2 UO2 NpO2 PuO2 BiO SbO N2H5 NH3OH CH3NH3 H2 H3 N2 O2'],
+  [
+    1,
+    'NH4 H3O PH4 NO NO2 VO2 UO2 NpO2 PuO2 BiO SbO N2H5 NH3OH CH3NH3 H2 H3 N2 O2 ' +
+      'AgNH3NH3 AlOHOH FeOHOH FeSCNSCN',
+  ],
   [2, 'Hg2 VO UO2 NpO2 PuO2 TiO ZrO FeSCN FeOH AlOH'],
   [
     -1,

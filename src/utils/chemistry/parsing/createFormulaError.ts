@@ -60,7 +60,7 @@ export function createFormulaError(text: string, index: number, offset: number):
   if (/^ +[A-Za-z\d]/.test(text.slice(index))) {
     return new NotationError('space_in_formula', range, [
       ...createEdits(formulaRange, [text.replace(/ /g, '')]),
-      ...createEdits(range, [' + ']),
+      ...createEdits(range, [' + ', '·']),
     ]);
   }
   if (character === '^') {

@@ -1,30 +1,47 @@
 import { findSubstanceByName } from '../../catalog/findSubstances';
-import type { Catalog } from '../../catalog/types';
+import type { Catalog, Substance } from '../../catalog/types';
 import { getSymbolTable } from '../getSymbolTable';
+import { isKnownFormula } from './isKnownFormula';
+import { createEdits, createRange, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
 import type { Term, TermText } from './types';
 
 const WORD = /[a-z]{3}/i;
-const LONG_WORD = /^\D*[a-z]{6}\D*$/i;
-// Name lookup ignores punctuation, which would drop the charge from "sodium+".
+// Name lookup ignores punctuation, which would drop the charge from "sodium^+" or "iron+3".
 const CHARGE = /[+^]|-\d*$/;
+const SALT_NAME = /^([a-z]+) ([a-z]+(?:ide|ate|ite)\b.*)$/i;
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
+
+/** Finds "lead nitrate" as lead(II) nitrate. Throws when the metal forms several such salts. */
+function findSaltWithoutNumeral(text: TermText, catalog: Catalog): Substance | null {
+  const { formulaText, formulaStart } = text;
+  const names = SALT_NAME.test(formulaText)
+    ? ROMAN_NUMERALS.map(numeral => formulaText.replace(SALT_NAME, `$1(${numeral}) $2`)).filter(
+        name => findSubstanceByName(name, catalog),
+      )
+    : [];
+  if (names.length > 1) {
+    const range = createRange(formulaStart, formulaText.length);
+    throw new NotationError('ambiguous_name', range, createEdits(range, names));
+  }
+  return names.length === 1 ? findSubstanceByName(names[0], catalog) : null;
+}
 
 /**
- * Reads a term as a substance's name or synonym. When the text hasFormulaReading, only a full name
- * or a long word wins: "tin" is not TiN, but "cos" is no abbreviation.
+ * Reads a term as a substance's name or synonym. If one of its recasings is a known formula, only
+ * a full name wins: "tin" is not TiN, but "cos" is a formula and not an abbreviation.
  */
-export function readName(
-  text: TermText,
-  hasFormulaReading: boolean,
-  catalog: Catalog,
-): Term | null {
+export function readName(text: TermText, recasings: Term[], catalog: Catalog): Term | null {
   const name = text.formulaText;
-  const substance = WORD.test(name) && !CHARGE.test(name) && findSubstanceByName(name, catalog);
+  if (!WORD.test(name) || CHARGE.test(name)) {
+    return null;
+  }
+  const substance = findSubstanceByName(name, catalog) ?? findSaltWithoutNumeral(text, catalog);
   if (!substance) {
     return null;
   }
   const isFullName = substance.name.toLowerCase() === name.toLowerCase();
-  if (hasFormulaReading && !isFullName && !LONG_WORD.test(name)) {
+  if (!isFullName && recasings.some(({ formula }) => isKnownFormula(formula, catalog))) {
     return null;
   }
   const formula = readFormula(substance.formula, 0, getSymbolTable(catalog));

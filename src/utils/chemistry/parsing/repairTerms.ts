@@ -1,51 +1,14 @@
 import type { Catalog } from '../../catalog/types';
-import { getSymbolTable } from '../getSymbolTable';
-import { chooseReadings } from './chooseReadings';
-import { findRecasings } from './findRecasings';
+import { chooseReadings, hasSameElements } from './chooseReadings';
+import { createNameError, findAlternatives } from './findAlternatives';
+import { isKnownFormula } from './isKnownFormula';
 import { applyEdit, catchNotationError, createRange, NotationError } from './NotationError';
-import { readFormula } from './readFormula';
-import { readName } from './readName';
 import type { Term, TermText } from './types';
 
 const MAX_CASE_CORRECTIONS = 4;
-const WORD = /^[a-z].{2}|[a-z]{4}/;
+const PLAIN_WORD = /^[A-Z]?[a-z]{4,}$/;
 
-function findAlternatives(text: TermText, catalog: Catalog): Term[] {
-  const { formulaText, formulaStart } = text;
-  const symbolTable = getSymbolTable(catalog);
-  const readSpelling = (spelling: string): Term | NotationError =>
-    catchNotationError(() => ({
-      text: { ...text, formulaText: spelling },
-      formula: readFormula(spelling, formulaStart, symbolTable),
-      namedSubstanceId: null,
-    }));
-  const asTyped = readSpelling(formulaText);
-  const recasings = findRecasings(formulaText, symbolTable).map(readSpelling);
-  const terms = recasings.flatMap(term => (term instanceof NotationError ? [] : [term]));
-  if (!(asTyped instanceof NotationError)) {
-    return terms.length > 0 ? terms : [asTyped];
-  }
-  const namedTerm = readName(text, terms.length > 0, catalog);
-  if (namedTerm) {
-    return [namedTerm];
-  }
-  if (asTyped.errorCause !== 'unknown_symbol') {
-    throw asTyped;
-  }
-  if (terms.length > 0) {
-    return terms;
-  }
-  // The letters are symbols, so the fault is another one: "c02".
-  if (recasings.length > 0) {
-    throw recasings[0];
-  }
-  throw WORD.test(formulaText)
-    ? new NotationError('unknown_name', createRange(formulaStart, formulaText.length))
-    : asTyped;
-}
-
-/** The most plausible readings of the terms in any letter case. */
-export function findRecasedReadings(termTexts: TermText[], catalog: Catalog): Term[][] {
+function findRecasedReadings(termTexts: TermText[], catalog: Catalog): Term[][] {
   return chooseReadings(
     termTexts.map(termText => findAlternatives(termText, catalog)),
     catalog,
@@ -64,6 +27,29 @@ export function applyRecasing(text: string, terms: Term[]): string {
   );
 }
 
+/** The more plausible letter cases of an equation that parses as typed. */
+export function findRecasedTexts(text: string, terms: Term[], catalog: Catalog): string[] {
+  const termTexts = terms.map(term => term.text);
+  const readings = catchNotationError(() => findRecasedReadings(termTexts, catalog));
+  return readings instanceof NotationError
+    ? []
+    : readings
+        .slice(0, MAX_CASE_CORRECTIONS)
+        .map(reading => applyRecasing(text, reading))
+        .filter(recasedText => recasedText !== text);
+}
+
+/** "watter" happens to spell WAtTEr, which is no reason to report tungsten on one side only. */
+function rejectMisspelledName(termTexts: TermText[], terms: Term[], catalog: Catalog): void {
+  const word = termTexts.find(
+    ({ formulaText }, index) =>
+      PLAIN_WORD.test(formulaText) && !isKnownFormula(terms[index].formula, catalog),
+  );
+  if (word && !hasSameElements(terms)) {
+    throw createNameError(word);
+  }
+}
+
 /** Reads terms that fail as typed, with typedError, as names or in another letter case. */
 export function repairTerms(
   text: string,
@@ -76,6 +62,7 @@ export function repairTerms(
     throw typedError;
   }
   if (readings.length === 1) {
+    rejectMisspelledName(termTexts, readings[0], catalog);
     return readings[0];
   }
   const [differingTerm] = termTexts.filter(

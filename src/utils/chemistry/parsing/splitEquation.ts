@@ -7,7 +7,7 @@ import { splitTerm } from './splitTerm';
 import type { TermText } from './types';
 
 const ITEM_NUMBER =
-  / *(?:(?:\d+[a-z]?|[a-z]|[ivx]+)(?:\.?\) *|[.:] +)|\d+\.(?=[A-Z_])|[A-Z][.)] +|\((?:\d+|[A-Za-z]|[ivx]+)\) +|[•·*-] +)(?=[\w([?□☐])/y;
+  / *(?:(?:Q?\d+[a-z]?|[a-z]|[ivx]+)(?:\.?\) *|[.:] +)|\d+\.(?=[A-Z_])|[A-Z][.)] +|\((?:\d+|[A-Za-z]|[ivx]+)\) +|[•·*-] +)(?=[\w([?□☐])/y;
 const ENERGY_TERM = /^(?:[Hh]eat|HEAT|[Ee]nergy|ENERGY|(?:[Ss]un)?light|Light|Δ|hv)$/;
 
 /** The range of text without a leading item number and a final period. */

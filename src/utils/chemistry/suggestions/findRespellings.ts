@@ -9,7 +9,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/ +(?:and|plus|&) +|, +/g, ' + '],
   [/ +(?:yields?|gives?|forms?|produces?|makes?|to|-+) +/g, ' → '],
   [/-+ *[([]?[A-Za-zΔ][^+>→]*?[)\]]? *-+>|(?:-+>|→) *(?:Δ|\([a-zΔ][^()]*\)|\[[^[\]]*\] )/g, '→ '], // --heat-->
-  [/ *\([a-z]{2,}\.?\)| +(?:gas|metal|solution|vapou?r)\b/g, ''], // (conc), oxygen gas
+  [/ +(?:gas|metal|solution|vapou?r)\b/g, ''], // oxygen gas
   [/[ ,;(]*(?:Δ ?H.*|[+-]? *[\d.,]+ *k?(?:J|cal)\b.*)$/g, ''], // ΔH = -286 kJ
   [/^[^:]*: */g, ''], // Balance this: …
 ];

@@ -8,8 +8,8 @@ import {
 import { orientVector } from '../balancing/diagnoseEquation';
 import type { Suggestion } from '../equationError';
 import { MAX_EQUATION_LENGTH } from '../limits';
-import { catchNotationError, NotationError } from '../parsing/NotationError';
-import { applyRecasing, findRecasedReadings } from '../parsing/repairTerms';
+import { NotationError } from '../parsing/NotationError';
+import { findRecasedTexts } from '../parsing/repairTerms';
 import { findRespellings } from './findRespellings';
 import { suggestCompletions } from './suggestCompletions';
 import {
@@ -20,21 +20,6 @@ import {
 import { suggestSeparateReactions } from './suggestSeparateReactions';
 import { isIdentityReaction, writeReaction } from './writeReaction';
 
-function suggestForNotation(text: string, error: NotationError, catalog: Catalog): Suggestion[] {
-  const correctedTexts = getCorrectedTexts(text, error);
-  return hasDefiniteCorrections(error)
-    ? suggestCorrections(correctedTexts, true, catalog)
-    : suggestCorrections([...findRespellings(text), ...correctedTexts], false, catalog);
-}
-
-function findRecasedTexts(text: string, { terms }: SolvedEquation, catalog: Catalog): string[] {
-  const termTexts = terms.map(term => term.text);
-  const readings = catchNotationError(() => findRecasedReadings(termTexts, catalog));
-  return readings instanceof NotationError
-    ? []
-    : readings.map(reading => applyRecasing(text, reading)).filter(recased => recased !== text);
-}
-
 function suggestRearrangement({ terms, basis }: SolvedEquation): Suggestion[] {
   const vector = orientVector(basis[0]);
   const inputText = writeReaction(terms, vector);
@@ -42,31 +27,36 @@ function suggestRearrangement({ terms, basis }: SolvedEquation): Suggestion[] {
   return isIdentityReaction(inputText) ? [] : [{ kind, inputText }];
 }
 
-function suggestForChemistry(equation: SolvedEquation, catalog: Catalog): Suggestion[] {
-  if (equation.basis.length > 1) {
-    return suggestSeparateReactions(equation);
-  }
-  const rearrangements = equation.basis.length === 1 ? suggestRearrangement(equation) : [];
-  return rearrangements.some(({ kind }) => kind === 'species_moved')
-    ? rearrangements
-    : [...suggestCompletions(equation.terms, catalog), ...rearrangements];
+function suggestForChemistry(
+  text: string,
+  equation: SolvedEquation,
+  catalog: Catalog,
+): Suggestion[] {
+  const { terms, basis } = equation;
+  const candidates = [...findRespellings(text), ...findRecasedTexts(text, terms, catalog)];
+  const corrections = suggestCorrections(candidates, false, catalog);
+  const rearrangements = basis.length === 1 ? suggestRearrangement(equation) : [];
+  const isExplained = corrections.length > 0 || rearrangements[0]?.kind === 'species_moved';
+  const reactions =
+    basis.length > 1
+      ? suggestSeparateReactions(equation)
+      : [...(isExplained ? [] : suggestCompletions(terms, catalog)), ...rearrangements];
+  return [
+    ...corrections,
+    ...reactions.filter(({ inputText }) => isBalanced(analyzeEquation(inputText, catalog))),
+  ];
 }
 
 /** Equations that the user may have meant by the normalized text. Each of them parses. */
 export function findSuggestions(text: string, analysis: Analysis, catalog: Catalog): Suggestion[] {
   const suggestions =
     analysis instanceof NotationError
-      ? suggestForNotation(text, analysis, catalog)
-      : [
-          ...suggestCorrections(
-            [...findRespellings(text), ...findRecasedTexts(text, analysis, catalog)],
-            false,
-            catalog,
-          ),
-          ...suggestForChemistry(analysis, catalog).filter(({ inputText }) =>
-            isBalanced(analyzeEquation(inputText, catalog)),
-          ),
-        ];
+      ? suggestCorrections(
+          getCorrectedTexts(text, analysis),
+          hasDefiniteCorrections(analysis),
+          catalog,
+        )
+      : suggestForChemistry(text, analysis, catalog);
   return suggestions.filter(
     ({ inputText }, index) =>
       inputText.length <= MAX_EQUATION_LENGTH &&

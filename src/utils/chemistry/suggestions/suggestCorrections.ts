@@ -1,7 +1,9 @@
 import type { Catalog } from '../../catalog/types';
-import { analyzeEquation, type SolvedEquation } from '../balancing/analyzeEquation';
+import { analyzeEquation } from '../balancing/analyzeEquation';
 import { getErrorKind, type Suggestion } from '../equationError';
 import { applyEdit, NotationError } from '../parsing/NotationError';
+import { applyRecasing } from '../parsing/repairTerms';
+import { findRespellings } from './findRespellings';
 
 const MAX_CORRECTION_COUNT = 4;
 /** Bounds the candidates tried: many for a short text, a few for the longest. */
@@ -13,42 +15,41 @@ export function hasDefiniteCorrections({ errorCause }: NotationError): boolean {
 }
 
 export function getCorrectedTexts(text: string, error: NotationError): string[] {
-  // Whoever capitalizes one state label capitalizes them all.
-  return error.errorCause === 'ambiguous_state'
-    ? ['(s)', 'S'].map(replacement => text.replace(/\( *S\.? *\)/g, replacement))
-    : error.corrections.map(edit => applyEdit(text, edit));
-}
-
-function getReadingKey({ terms }: SolvedEquation): string {
-  return terms.map(({ text, formula }) => text.side + formula.formula + text.stateLabel).join();
+  if (error.errorCause === 'ambiguous_state') {
+    // Whoever capitalizes one state label capitalizes them all.
+    return ['(s)', 'S'].map(replacement => text.replace(/\( *S\.? *\)/g, replacement));
+  }
+  const editedTexts = error.corrections.map(edit => applyEdit(text, edit));
+  return hasDefiniteCorrections(error) ? editedTexts : [...findRespellings(text), ...editedTexts];
 }
 
 /**
- * Follows each candidate text through any further errors until it parses. Returns those that
- * balance, followed by the others if areCandidatesDefinite.
+ * Follows each candidate text through any further errors until it parses. Returns every reading
+ * if areCandidatesDefinite, those that balance first; otherwise only the first that balances.
  */
 export function suggestCorrections(
   candidates: string[],
   areCandidatesDefinite: boolean,
   catalog: Catalog,
 ): Suggestion[] {
-  const pendingTexts = [...new Set(candidates)];
-  const readingKeys = new Set<string>();
+  const pendingTexts = [...candidates];
   const balancedTexts: string[] = [];
   const unbalancedTexts: string[] = [];
-  for (let length = 0; pendingTexts.length > 0 && length < MAX_ANALYZED_LENGTH;) {
+  const maxCount = areCandidatesDefinite ? MAX_CORRECTION_COUNT : 1;
+  let remainingLength = MAX_ANALYZED_LENGTH;
+  while (pendingTexts.length > 0 && remainingLength > 0 && balancedTexts.length < maxCount) {
     const [text] = pendingTexts.splice(0, 1);
-    length += text.length + 1;
+    remainingLength -= text.length + 1;
     const analysis = analyzeEquation(text, catalog);
     if (analysis instanceof NotationError) {
       const index = hasDefiniteCorrections(analysis) ? 0 : pendingTexts.length;
       pendingTexts.splice(index, 0, ...getCorrectedTexts(text, analysis));
-    } else if (!readingKeys.has(getReadingKey(analysis))) {
-      readingKeys.add(getReadingKey(analysis));
-      (analysis.coefficients ? balancedTexts : unbalancedTexts).push(text);
+    } else {
+      const tidyText = applyRecasing(text, analysis.terms).replace(/ +/g, ' ').trim();
+      (analysis.coefficients ? balancedTexts : unbalancedTexts).push(tidyText);
     }
   }
   return [...balancedTexts, ...(areCandidatesDefinite ? unbalancedTexts : [])]
-    .slice(0, MAX_CORRECTION_COUNT)
-    .map(text => ({ kind: 'correction', inputText: text.replace(/ +/g, ' ').trim() }));
+    .slice(0, maxCount)
+    .map(inputText => ({ kind: 'correction', inputText }));
 }
