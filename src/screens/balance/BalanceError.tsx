@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { EquationError } from '../../utils/chemistry';
 import type { SourceRange } from '../../utils/chemistry/types';
-import { formatEquationError, SUGGESTION_CAPTIONS } from '../../utils/format/formatEquationError';
+import { formatEquationError } from '../../utils/format/formatEquationError';
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
-import { createThemedStyles, RADII, SPACING } from '../theme';
-import { EquationRow } from './EquationRow';
+import { createThemedStyles, SPACING } from '../theme';
+import { SuggestionList } from './SuggestionList';
 
 const CONTEXT_LENGTH = 14;
 const MAX_MARKED_LENGTH = 40;
@@ -43,37 +42,17 @@ interface BalanceErrorProps {
 }
 
 export function BalanceError({ inputText, error, onSelect }: BalanceErrorProps): ReactElement {
-  const styles = useStyles();
   const { title, explanation } = formatEquationError(error);
 
   return (
     <Notice tone="error" title={title}>
       {error.range && <ErrorExcerpt inputText={inputText} range={error.range} />}
       <AppText color="textSecondary">{explanation}</AppText>
-      {error.suggestions.length > 0 && (
-        <View style={styles.suggestions}>
-          {error.suggestions.map(suggestion => (
-            <EquationRow
-              key={suggestion.inputText}
-              caption={SUGGESTION_CAPTIONS[suggestion.kind]}
-              inputText={suggestion.inputText}
-              isTypeset
-              onSelect={onSelect}
-              style={styles.suggestion}
-            />
-          ))}
-        </View>
-      )}
+      <SuggestionList suggestions={error.suggestions} onSelect={onSelect} />
     </Notice>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   mark: { borderRadius: SPACING.xs, backgroundColor: colors.error },
-  suggestions: { gap: SPACING.sm, marginTop: SPACING.sm },
-  suggestion: {
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.control,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -1,19 +1,39 @@
 import { memo, type ReactElement } from 'react';
-import type { BalanceSuccess } from '../../utils/chemistry';
+import { useCatalog } from '../../store/hooks';
+import { suggestRereading, type BalanceSuccess } from '../../utils/chemistry';
 import { formatCoefficientCheck } from '../../utils/format/formatBalanceResult';
 import { Notice } from '../components/Notice';
 import { AtomCheckCard } from './AtomCheckCard';
+import { EnthalpyCard } from './enthalpy/EnthalpyCard';
 import { MolarMassCard } from './MolarMassCard';
 import { ResultCard } from './ResultCard';
+import { SuggestionList } from './SuggestionList';
+
+interface BalanceResultProps {
+  inputText: string;
+  result: BalanceSuccess;
+  onSelect: (inputText: string) => void;
+}
 
 export const BalanceResult = memo(function BalanceResult({
+  inputText,
   result: { equation, coefficientCheck },
-}: {
-  result: BalanceSuccess;
-}): ReactElement {
+  onSelect,
+}: BalanceResultProps): ReactElement {
+  const rereading = suggestRereading(inputText, useCatalog());
+
   return (
     <>
       <ResultCard equation={equation} />
+      {rereading && (
+        <Notice
+          tone="warning"
+          title="Check the element symbols"
+          message="This was balanced as typed, but a similar spelling is more usual."
+        >
+          <SuggestionList suggestions={[rereading]} onSelect={onSelect} />
+        </Notice>
+      )}
       {equation.hasOtherBalances && (
         <Notice
           tone="info"
@@ -29,6 +49,7 @@ export const BalanceResult = memo(function BalanceResult({
       )}
       <AtomCheckCard equation={equation} />
       <MolarMassCard equation={equation} />
+      <EnthalpyCard equation={equation} />
     </>
   );
 });

@@ -13,11 +13,12 @@ import { EquationPreview } from './EquationPreview';
 import { Examples } from './Examples';
 import { HelperKeyboard } from './HelperKeyboard';
 import { NotationHelp } from './NotationHelp';
+import { RecentEquations } from './RecentEquations';
 
 export function BalanceScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const result = useAppSelector(selectBalanceResult);
-  const submittedText = useAppSelector(selectSubmittedText);
+  const submittedText = useAppSelector(selectSubmittedText) ?? '';
   const fieldRef = useRef<EquationFieldHandle>(null);
   const scrollRef = useRef<ScrollView>(null);
   // Not the field's focus, which a helper key takes for a moment when pressed with a pointer.
@@ -42,10 +43,13 @@ export function BalanceScreen(): ReactElement {
     dispatch(submitDraft());
   }
 
-  function balanceText(inputText: string): void {
-    stopEditing();
-    dispatch(submitEquation(inputText));
-  }
+  const balanceText = useCallback(
+    (inputText: string) => {
+      stopEditing();
+      dispatch(submitEquation(inputText));
+    },
+    [dispatch, stopEditing],
+  );
 
   return (
     <Screen
@@ -70,10 +74,13 @@ export function BalanceScreen(): ReactElement {
       {!result && <EquationPreview />}
       {!isEditing && <Button label="Balance" onPress={balanceDraft} />}
       {result?.ok === false && (
-        <BalanceError inputText={submittedText ?? ''} error={result.error} onSelect={balanceText} />
+        <BalanceError inputText={submittedText} error={result.error} onSelect={balanceText} />
       )}
-      {result?.ok && <BalanceResult result={result} />}
-      {!result?.ok && !submittedText && <Examples onSelect={balanceText} />}
+      {result?.ok && (
+        <BalanceResult inputText={submittedText} result={result} onSelect={balanceText} />
+      )}
+      {!result?.ok && <RecentEquations onOpen={stopEditing} />}
+      {submittedText === '' && <Examples onSelect={balanceText} />}
     </Screen>
   );
 }

@@ -1,84 +1,26 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getBalancingSteps } from '../../utils/chemistry';
 import type { BalancedEquation } from '../../utils/chemistry/types';
-import { formatBalancingSteps, getUnknownName } from '../../utils/format/formatBalancingSteps';
-import { typesetFormula } from '../../utils/format/typesetFormula';
+import { formatBalancingSteps } from '../../utils/format/formatBalancingSteps';
 import { AppText } from '../components/AppText';
 import { BottomSheet } from '../components/BottomSheet';
 import { Card } from '../components/Card';
 import { EquationText } from '../components/EquationText';
 import { Icon } from '../components/Icon';
+import { StepList } from '../components/StepList';
 import { Touchable } from '../components/Touchable';
 import { SPACING } from '../theme';
 
-interface StepCardProps {
-  number: number;
-  title: string;
-  explanation: string;
-  children: ReactNode;
-}
-
-function StepCard({ number, title, explanation, children }: StepCardProps): ReactElement {
-  return (
-    <Card>
-      <View>
-        <AppText role="heading" variant="strong">
-          <AppText variant="strong" color="accent">{`${number}  `}</AppText>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {explanation}
-        </AppText>
-      </View>
-      {children}
-    </Card>
-  );
-}
-
-function StepList({ equation }: { equation: BalancedEquation }): ReactElement {
-  const { species } = equation;
-  const steps = formatBalancingSteps(equation, getBalancingSteps(equation));
-
+/** A component of its own, so that the steps are computed only once the sheet opens. */
+function SheetContent({ equation }: { equation: BalancedEquation }): ReactElement {
   return (
     <>
-      <StepCard
-        number={1}
-        title="Name the coefficients"
-        explanation="Each species gets an unknown."
-      >
-        <AppText variant="field">
-          {species.map(({ formula, side }, index) => (
-            <AppText key={index} variant="field">
-              {index > 0 && (side === species[index - 1].side ? '\u00A0+ ' : '\u00A0→ ')}
-              <AppText variant="field" color="accent">{`${getUnknownName(index)}\u202F`}</AppText>
-              {typesetFormula(formula)}
-            </AppText>
-          ))}
-        </AppText>
-      </StepCard>
-      {steps.map(({ title, explanation, lines }, index) => (
-        <StepCard key={title} number={index + 2} title={title} explanation={explanation}>
-          {lines.map(({ label, text }) => (
-            <View
-              key={label}
-              accessible
-              role="group"
-              aria-label={`${label}: ${text}`}
-              style={styles.line}
-            >
-              <AppText color="textSecondary" style={styles.lineLabel}>
-                {label}
-              </AppText>
-              <AppText variant="bodyMedium" style={styles.fill}>
-                {text}
-              </AppText>
-            </View>
-          ))}
-        </StepCard>
-      ))}
+      <Card style={styles.steps}>
+        <StepList steps={formatBalancingSteps(equation, getBalancingSteps(equation))} />
+      </Card>
       <Card variant="result">
-        <EquationText species={species} variant="value" surface="result" />
+        <EquationText species={equation.species} variant="value" surface="result" />
       </Card>
     </>
   );
@@ -92,21 +34,21 @@ export function BalancingSteps({ equation }: { equation: BalancedEquation }): Re
     <>
       <Touchable label="Show steps" onPress={() => setIsVisible(true)} style={styles.button}>
         <Icon name="format-list-numbered" color="accent" size={20} />
-        <AppText variant="strong" color="accent" style={styles.fill}>
+        <AppText variant="strong" color="accent" style={styles.title}>
           Show steps
         </AppText>
         <Icon name="chevron-right" size={20} />
       </Touchable>
       <BottomSheet isVisible={isVisible} title="Steps" onClose={() => setIsVisible(false)}>
-        <StepList equation={equation} />
+        <SheetContent equation={equation} />
       </BottomSheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Centers the icon under the element badges, and aligns the title with their names.
   button: { flexDirection: 'row', alignItems: 'center', gap: 15, minHeight: 48, paddingLeft: 5 },
-  fill: { flex: 1 },
-  line: { flexDirection: 'row', gap: SPACING.sm },
-  lineLabel: { minWidth: 88 },
+  title: { flex: 1 },
+  steps: { paddingVertical: SPACING.lg },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useCatalog } from '../../store/hooks';
 import { copyText, shareText } from '../../store/textThunks';
+import { useCurrentFavorite } from '../../store/useCurrentFavorite';
 import { classifyReaction } from '../../utils/chemistry';
 import type { BalancedEquation } from '../../utils/chemistry/types';
 import { REACTION_TYPE_LABELS } from '../../utils/format/formatBalanceResult';
@@ -23,6 +24,7 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
+  const { isSaved, saveFavorite } = useCurrentFavorite();
   const reactionType = classifyReaction(equation, useCatalog());
   const balancedText = formatEquation(equation);
   const actionProps = {
@@ -61,6 +63,14 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
           style={styles.mainAction}
         />
         <View style={styles.iconActions}>
+          <IconButton
+            label="Save to Favorites"
+            accessibilityHint={isSaved ? 'Already saved' : undefined}
+            icon={isSaved ? 'star' : 'star-outline'}
+            onPress={saveFavorite}
+            {...actionProps}
+            color={isSaved ? 'star' : 'resultText'}
+          />
           <IconButton
             label="Copy equation"
             icon="content-copy"

@@ -2,96 +2,86 @@ import { CHARGE_LABEL } from '../chemistry/balancing/buildMatrix';
 import type { BalancingSteps, ConservationEquation } from '../chemistry/getBalancingSteps';
 import type { BalancedEquation, Side } from '../chemistry/types';
 import { formatConservedLabel } from './formatBalanceResult';
+import { typesetFormula } from './typesetFormula';
+import type { WorkedStep } from './workedStep';
 
-export interface StepLine {
-  label: string;
-  text: string;
-}
+const NO_BREAK_SPACE = '\u00A0';
 
-export interface StepText {
-  title: string;
-  explanation: string;
-  lines: StepLine[];
-}
-
-export function getUnknownName(speciesIndex: number): string {
+function getUnknownName(speciesIndex: number): string {
   return String.fromCharCode('a'.charCodeAt(0) + speciesIndex);
 }
 
-function formatSum(
-  equation: BalancedEquation,
-  { counts }: ConservationEquation,
-  side: Side,
-): string {
-  const sum = counts
-    .map((count, index) => {
-      const factor = Math.abs(count) === 1 ? '' : Math.abs(count);
-      return count === 0 || equation.species[index].side !== side
-        ? ''
-        : ` ${count < 0 ? '−' : '+'} ${factor}${getUnknownName(index)}`;
-    })
-    .join('');
-  return sum.replace(/^ \+ /, '').replace(/^ − /, '−') || '0';
+function formatUnknowns({ species }: BalancedEquation): WorkedStep {
+  const formatSide = (side: Side): string =>
+    species
+      .flatMap((term, index) =>
+        term.side === side
+          ? getUnknownName(index) + NO_BREAK_SPACE + typesetFormula(term.formula)
+          : [],
+      )
+      .join(' + ');
+  return {
+    title: 'Give each species an unknown',
+    lines: [{ text: `${formatSide('reactant')} → ${formatSide('product')}` }],
+  };
 }
 
-function formatSolution(equation: BalancedEquation, steps: BalancingSteps): StepText {
-  const { startIndex, deductions, values } = steps;
-  const formatValue = (index: number): string => `${getUnknownName(index)} = ${values[index]}`;
-  const remainingLabel = equation.hasOtherBalances ? 'As typed' : 'Together';
-  const remainingIndexes = deductions.flatMap(step =>
-    step.label === null ? step.speciesIndex : [],
-  );
-  const remainingAdvice = equation.hasOtherBalances
-    ? ' The equations leave a choice, which your coefficients settle.'
-    : ' Solve the equations that are left together.';
+function formatConservation({ species }: BalancedEquation, steps: BalancingSteps): WorkedStep {
+  const formatSum = ({ counts }: ConservationEquation, side: Side): string => {
+    const terms = counts.map((count, index) => {
+      const factor = Math.abs(count) === 1 ? '' : Math.abs(count);
+      const isPresent = count !== 0 && species[index].side === side;
+      return isPresent ? ` ${count < 0 ? '−' : '+'} ${factor}${getUnknownName(index)}` : '';
+    });
+    return terms.join('').replace(/^ \+ /, '').replace(/^ − /, '−') || '0';
+  };
+  const hasCharge = steps.equations.some(({ label }) => label === CHARGE_LABEL);
   return {
-    title: 'Solve',
-    explanation:
-      'Only the ratio matters, so set one unknown to 1 and substitute.' +
-      (remainingIndexes.length > 0 ? remainingAdvice : ''),
+    title: hasCharge ? 'Conserve each element and the charge' : 'Conserve each element',
+    lines: steps.equations.map(row => ({
+      text: `${formatConservedLabel(row.label)}: ${formatSum(row, 'reactant')} = ${formatSum(row, 'product')}`,
+    })),
+  };
+}
+
+function formatSolution({ hasOtherBalances }: BalancedEquation, steps: BalancingSteps): WorkedStep {
+  const { startIndex, deductions, values } = steps;
+  const jointSource = hasOtherBalances ? 'From your coefficients' : 'Solving the rest together';
+  return {
+    title: 'Solve for the ratio',
     lines: [
-      { label: 'Set', text: formatValue(startIndex) },
-      ...deductions.flatMap(({ speciesIndex, label }) =>
-        label === null ? [] : { label: `From ${label}`, text: formatValue(speciesIndex) },
-      ),
-      ...(remainingIndexes.length > 0
-        ? [{ label: remainingLabel, text: remainingIndexes.map(formatValue).join('\n') }]
-        : []),
+      { text: `Set ${getUnknownName(startIndex)}`, result: values[startIndex] },
+      ...deductions.map(({ speciesIndex, label }) => ({
+        text: `${label === null ? jointSource : `From ${label}`}, ${getUnknownName(speciesIndex)}`,
+        result: values[speciesIndex],
+      })),
     ],
   };
 }
 
-function formatScaling(
-  { species }: BalancedEquation,
-  { values, multiplier }: BalancingSteps,
-): StepText {
-  const title = 'Scale to whole numbers';
-  if (multiplier === 1) {
-    return { title, explanation: 'The values are whole numbers already.', lines: [] };
-  }
+function formatScaling({ species }: BalancedEquation, steps: BalancingSteps): WorkedStep {
+  const { values, multiplier } = steps;
+  const products = species.map(({ coefficient }, index) => ({
+    text: `${getUnknownName(index)} = ${values[index]} × ${multiplier}`,
+    result: String(coefficient),
+  }));
   return {
-    title,
-    explanation: `Multiply each value by ${multiplier}, the least common denominator.`,
-    lines: species.map(({ coefficient }, index) => ({
-      label: getUnknownName(index),
-      text: `${values[index]} × ${multiplier} = ${coefficient}`,
-    })),
+    title: 'Scale to whole numbers',
+    lines:
+      multiplier === 1
+        ? [{ text: 'The values are whole numbers already.' }]
+        : [{ text: `Multiply by the least common denominator, ${multiplier}.` }, ...products],
   };
 }
 
-/** The steps that follow naming the unknowns: conservation, solution and scaling. */
 export function formatBalancingSteps(
   equation: BalancedEquation,
   steps: BalancingSteps,
-): StepText[] {
-  const hasCharge = steps.equations.some(({ label }) => label === CHARGE_LABEL);
-  const conservation = {
-    title: hasCharge ? 'Conserve each element and the charge' : 'Conserve each element',
-    explanation: 'The total on the left equals the total on the right.',
-    lines: steps.equations.map(row => ({
-      label: formatConservedLabel(row.label),
-      text: `${formatSum(equation, row, 'reactant')} = ${formatSum(equation, row, 'product')}`,
-    })),
-  };
-  return [conservation, formatSolution(equation, steps), formatScaling(equation, steps)];
+): WorkedStep[] {
+  return [
+    formatUnknowns(equation),
+    formatConservation(equation, steps),
+    formatSolution(equation, steps),
+    formatScaling(equation, steps),
+  ];
 }
