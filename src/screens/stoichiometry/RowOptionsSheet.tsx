@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   expectedYieldChanged,
+  rowStateChosen,
   rowTextChanged,
   rowUnitChanged,
   selectExpectedYield,
@@ -18,8 +19,9 @@ import { typesetFormula } from '../../utils/format/typesetFormula';
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { OptionField } from './OptionField';
-import { listAmountUnits, type RowModel } from './rowModel';
+import { listAmountUnits, STATE_OPTIONS, type RowModel } from './rowModel';
 
 interface RowOptionsSheetProps {
   row: RowModel;
@@ -82,6 +84,12 @@ function RowOptions({ row }: { row: RowModel }): ReactElement {
 
   return (
     <>
+      <SegmentedControl
+        label="State"
+        options={STATE_OPTIONS}
+        value={state === 'unknown' ? null : state}
+        onChange={value => dispatch(rowStateChosen({ rowIndex, state: value }))}
+      />
       {species.side === 'product' && (
         <Card>
           {renderField(

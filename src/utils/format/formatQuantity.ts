@@ -10,10 +10,10 @@ import { formatReferenceValue, formatSignificant, formatSuperscript } from './fo
 /** The range of base values, from minimum to below maximum, that reads best in each other unit. */
 const DISPLAY_RANGES: Record<BaseUnit, { unit: Unit; minimum: number; maximum: number }[]> = {
   g: [
-    { unit: 'mg', minimum: 1e-6, maximum: 0.01 },
+    { unit: 'mg', minimum: 1e-5, maximum: 0.01 },
     { unit: 'kg', minimum: 1e4, maximum: Infinity },
   ],
-  mol: [{ unit: 'mmol', minimum: 1e-6, maximum: 0.01 }],
+  mol: [{ unit: 'mmol', minimum: 1e-5, maximum: 0.01 }],
   L: [
     { unit: 'µL', minimum: 1e-8, maximum: 1e-4 },
     { unit: 'mL', minimum: 1e-4, maximum: 1 },

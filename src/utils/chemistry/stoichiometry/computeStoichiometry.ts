@@ -39,7 +39,10 @@ function computeResultRow(
   // A target is what the user expects to obtain, so the yield has been allowed for already.
   const yieldPercent = hasTarget ? undefined : expectedYieldPercent;
   const hasExpectation =
-    row.side === 'product' && (yieldPercent ?? row.purityPercent) !== undefined;
+    row.side === 'product' &&
+    row.molarMass > 0 &&
+    row.amount === undefined &&
+    (yieldPercent ?? row.purityPercent) !== undefined;
   const actualMoles = row.actualAmount && convertToMoles(row.actualAmount, row, molarVolumeLPerMol);
   // The theoretical yield follows from what was supplied, which exceeds a target that allows for loss.
   const theoreticalMoles = hasTarget ? (moles * 100) / (expectedYieldPercent ?? 100) : moles;

@@ -7,6 +7,7 @@ import {
   isVolumeUnit,
   type AmountUnit,
   type Quantity,
+  type Unit,
 } from '../../chemistry/stoichiometry/units';
 import { formatQuantity, scaleForDisplay } from '../formatQuantity';
 import { typesetFormula } from '../typesetFormula';
@@ -28,13 +29,26 @@ function isPreferredUnit(unit: RowUnit | undefined): unit is AmountUnit {
 }
 
 /** The row's own unit comes first, then that of the known amount. */
-function getPreferredUnits(solution: Solution, row: SolvedRow): AmountUnit[] {
+function getPreferredUnits(solution: Solution, row: SolvedRow): Unit[] {
+  const basis = solution.rows[solution.basisRowIndex];
   const ownUnit = row.input.amount?.unit ?? row.entry.fields.amount.unit;
-  const basisUnit = solution.rows[solution.basisRowIndex].input.amount?.unit;
+  const basisUnit = basis.input.amount?.unit;
   // The volumes of a gas and a liquid differ a thousandfold, so a volume unit is not passed on.
   const sharedUnit = basisUnit && !isVolumeUnit(basisUnit) ? basisUnit : undefined;
-  const units = [ownUnit, sharedUnit].filter(isPreferredUnit);
+  // Moles are compared between rows, so all rows scale them alike.
+  const moleUnit = scaleForDisplay(basis.result.moles, 'mol').unit;
+  const units = [...[ownUnit, sharedUnit].filter(isPreferredUnit), moleUnit];
   return row.input.amount?.unit === 'g' ? ['g', ...units] : units;
+}
+
+/** Returns whether a portion of the row's material is stated by mass, by volume or by both. */
+export function getPortionMeasures({ input }: SolvedRow): { hasMass: boolean; hasVolume: boolean } {
+  const volumeBasis = getVolumeBasis(input);
+  // Neither a concentration nor a purity by volume gives the mass of the whole material.
+  const isMassUnknown =
+    volumeBasis === 'concentration' ||
+    (volumeBasis === 'molarVolume' && input.purityPercent !== undefined);
+  return { hasMass: !isMassUnknown, hasVolume: volumeBasis !== null && input.state !== 'solid' };
 }
 
 export function createRowFormatter(
@@ -54,17 +68,13 @@ export function createRowFormatter(
   }
 
   function formatPortion({ massG, volumeL }: Amounts): string {
-    const { state, purityPercent } = row.input;
+    const { hasMass, hasVolume } = getPortionMeasures(row);
     const massText = formatValue(massG, 'g');
-    if (volumeL === null || state === 'solid') {
+    if (!hasVolume || volumeL === null) {
       return massText;
     }
     const volumeText = formatValue(volumeL, 'L');
-    // Neither a concentration nor a purity by volume gives the mass of the whole material.
-    const isMassUnknown =
-      getVolumeBasis(row.input) === 'concentration' ||
-      (state === 'gas' && purityPercent !== undefined);
-    return isMassUnknown ? volumeText : `${massText} (${volumeText})`;
+    return hasMass ? `${massText} (${volumeText})` : volumeText;
   }
 
   const typesetName = typesetFormula(row.species.formula);

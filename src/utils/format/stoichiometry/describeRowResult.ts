@@ -4,7 +4,7 @@ import type { Solution, SolvedRow } from '../../chemistry/stoichiometry/form/sol
 import { convertFromBaseUnit, type Quantity } from '../../chemistry/stoichiometry/units';
 import { formatReferenceValue } from '../formatNumber';
 import { formatQuantity } from '../formatQuantity';
-import { createRowFormatter, type RowFormatter } from './createRowFormatter';
+import { createRowFormatter, getPortionMeasures, type RowFormatter } from './createRowFormatter';
 import { describeSupply, type SupplyDescription } from './describeSupply';
 
 /** Above this, a percentage is over 100 by more than rounding in the inputs explains. */
@@ -76,8 +76,7 @@ function listAnswers(solution: Solution, row: RowFormatter, sigFigs: number): Ro
   }
 
   if (suppliedAmounts && needsPortion(solution, row)) {
-    const isWeighed = row.input.state === 'solid' || suppliedAmounts.volumeL === null;
-    const name = isWeighed ? 'Weigh out' : 'Measure out';
+    const name = getPortionMeasures(row).hasVolume ? 'Measure out' : 'Weigh out';
     answers.push({ name, value: row.formatPortion(suppliedAmounts) });
   }
   if (expectedAmounts) {

@@ -2,62 +2,91 @@ import { getVolumeBasis, type Amounts } from '../../../chemistry/stoichiometry/a
 import { isElectron } from '../../../chemistry/stoichiometry/form/getRowProperties';
 import { convertFromBaseUnit } from '../../../chemistry/stoichiometry/units';
 import type { WorkedLine } from '../../workedStep';
-import type { RowFormatter } from '../createRowFormatter';
+import { getPortionMeasures, type RowFormatter } from '../createRowFormatter';
 import { formatMolarVolume, formatTypedValue, type StepContext } from './stepContext';
 
-/**
- * The working from moles to the mass and volume in amounts. With isMaterial, those are of the
- * impure material and not of the pure substance.
- */
-export function listLinesFromMoles(
+/** Works in workingUnit, and ends in the unit that the row shows. */
+function createLine(
+  { formatValue }: StepContext,
+  row: RowFormatter,
+  text: string,
+  baseValue: number,
+  workingUnit: 'g' | 'L' | 'mL',
+): WorkedLine {
+  const workedText = formatValue(convertFromBaseUnit(baseValue, workingUnit).value, workingUnit);
+  const result = row.formatValue(baseValue, workingUnit === 'g' ? 'g' : 'L');
+  return { text: workedText === result ? text : `${text} = ${workedText}`, result };
+}
+
+function formatWorking(symbols: string, numbers: string, purityPercent?: number): string {
+  return purityPercent === undefined
+    ? `${symbols} = ${numbers}`
+    : `${symbols} ÷ purity = ${numbers} ÷ ${formatTypedValue(purityPercent, '%')}`;
+}
+
+function createMassLine(
+  context: StepContext,
+  row: RowFormatter,
+  { moles, massG }: Amounts,
+  purityPercent?: number,
+): WorkedLine {
+  const { formatValue } = context;
+  const numbers = `${formatValue(moles, 'mol')} × ${formatValue(row.input.molarMass, 'g/mol')}`;
+  return createLine(context, row, formatWorking('m = n × M', numbers, purityPercent), massG, 'g');
+}
+
+function listVolumeLines(
   context: StepContext,
   row: RowFormatter,
   { moles, massG, volumeL }: Amounts,
-  { isMaterial = false } = {},
+  purityPercent?: number,
 ): WorkedLine[] {
-  const { formatValue } = context;
-  const { molarMass, purityPercent, concentrationMolPerL, densityGPerMl, state } = row.input;
-  if (isElectron(row.input)) {
+  if (volumeL === null) {
     return [];
   }
-  const molesText = formatValue(moles, 'mol');
-  const purityDivisor =
-    purityPercent === undefined ? '' : ` ÷ ${formatTypedValue(purityPercent, '%')}`;
-  const massDivisor = isMaterial && state !== 'gas' ? purityDivisor : '';
-
-  function createLine(text: string, baseValue: number, unit: 'g' | 'L' | 'mL'): WorkedLine {
-    const baseUnit = unit === 'g' ? 'g' : 'L';
-    const workedText = formatValue(convertFromBaseUnit(baseValue, unit).value, unit);
-    const result = row.formatValue(baseValue, baseUnit);
-    return { text: workedText === result ? text : `${text} = ${workedText}`, result };
-  }
-
-  const massLine = createLine(
-    `m = n × M${massDivisor && ' ÷ purity'} = ${molesText} × ${formatValue(molarMass, 'g/mol')}${massDivisor}`,
-    massDivisor ? massG : moles * molarMass,
-    'g',
-  );
-  if (volumeL === null) {
-    return [massLine];
-  }
+  const { concentrationMolPerL, densityGPerMl } = row.input;
+  const molesText = context.formatValue(moles, 'mol');
   switch (getVolumeBasis(row.input)) {
     case 'concentration': {
-      const concentrationText = formatTypedValue(concentrationMolPerL, 'mol/L');
-      return [
-        massLine,
-        createLine(`V = n ÷ c = ${molesText} ÷ ${concentrationText}`, volumeL, 'L'),
-      ];
+      const text = `V = n ÷ c = ${molesText} ÷ ${formatTypedValue(concentrationMolPerL, 'mol/L')}`;
+      return [createLine(context, row, text, volumeL, 'L')];
     }
     case 'molarVolume': {
-      const divisor = isMaterial ? purityDivisor : '';
-      const text = `V = n × Vm${divisor && ' ÷ purity'} = ${molesText} × ${formatMolarVolume(context)}${divisor}`;
-      return [massLine, createLine(text, volumeL, 'L')];
+      const numbers = `${molesText} × ${formatMolarVolume(context)}`;
+      const text = formatWorking('V = n × Vm', numbers, purityPercent);
+      return [createLine(context, row, text, volumeL, 'L')];
     }
     default: {
-      const divisor = state === 'aqueous' && !isMaterial ? purityDivisor : '';
       const densityText = formatTypedValue(densityGPerMl, 'g/mL');
-      const text = `V = m${divisor && ' ÷ purity'} ÷ ρ = ${formatValue(massG, 'g')}${divisor} ÷ ${densityText}`;
-      return [massLine, createLine(text, volumeL, 'mL')];
+      const numbers = `${context.formatValue(massG, 'g')} ÷ ${densityText}`;
+      const text = formatWorking('V = m ÷ ρ', numbers, purityPercent);
+      return [createLine(context, row, text, volumeL, 'mL')];
     }
   }
+}
+
+/** The working from the moles that react or form to their mass and volume. */
+export function listLinesFromMoles(context: StepContext, row: RowFormatter): WorkedLine[] {
+  const { input, result } = row;
+  const massPercent = input.state === 'aqueous' ? input.purityPercent : undefined;
+  return isElectron(input)
+    ? []
+    : [createMassLine(context, row, result), ...listVolumeLines(context, row, result, massPercent)];
+}
+
+/** The working from moles to the portion of material that contains them. */
+export function listPortionLines(
+  context: StepContext,
+  row: RowFormatter,
+  amounts: Amounts,
+): WorkedLine[] {
+  const { hasMass, hasVolume } = getPortionMeasures(row);
+  const { purityPercent } = row.input;
+  // The purity enters once: a volume from a density starts from the mass that allows for it.
+  return [
+    ...(hasMass ? [createMassLine(context, row, amounts, purityPercent)] : []),
+    ...(hasVolume
+      ? listVolumeLines(context, row, amounts, hasMass ? undefined : purityPercent)
+      : []),
+  ];
 }

@@ -3,7 +3,7 @@ import type { WorkedLine, WorkedStep } from '../../workedStep';
 import type { RowFormatter } from '../createRowFormatter';
 import { needsPortion } from '../describeRowResult';
 import { getSupplyUnit, getSupplyValue } from '../describeSupply';
-import { listLinesFromMoles } from './listLinesFromMoles';
+import { listPortionLines } from './listLinesFromMoles';
 import { listLinesToMoles } from './listLinesToMoles';
 import { formatTypedValue, restateQuantity, type StepContext } from './stepContext';
 
@@ -42,7 +42,7 @@ const buildPortionStep: StepBuilder = (context, row) => {
     const yieldText = formatValue((100 * moles) / suppliedAmounts.moles, '%');
     lines.push({ text: `Allow for losses: ${formatValue(moles, 'mol')} ÷ ${yieldText}`, result });
   }
-  lines.push(...listLinesFromMoles(context, row, suppliedAmounts, { isMaterial: true }));
+  lines.push(...listPortionLines(context, row, suppliedAmounts));
   return { title: `Find how much ${row.typesetName} to take`, lines };
 };
 
@@ -61,7 +61,7 @@ const buildExpectationStep: StepBuilder = (context, row) => {
     title: `Find how much ${row.typesetName} to expect`,
     lines: [
       ...(isYieldApplied ? [yieldLine] : []),
-      ...listLinesFromMoles(context, row, expectedAmounts, { isMaterial: true }),
+      ...listPortionLines(context, row, expectedAmounts),
     ],
   };
 };

@@ -24,7 +24,7 @@ function listRatioSteps(context: StepContext): WorkedStep[] {
       };
       return {
         title: `Find the ${row.typesetName} that ${side === 'reactant' ? 'reacts' : 'forms'}`,
-        lines: [ratioLine, ...listLinesFromMoles(context, row, row.result)],
+        lines: [ratioLine, ...listLinesFromMoles(context, row)],
       };
     });
 }
