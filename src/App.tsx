@@ -12,9 +12,11 @@ import { ThemeProvider } from './screens/theme';
 import { createAppStore } from './store/createAppStore';
 import { sessionReset } from './store/sessionReset';
 import { appBackgrounded } from './store/storageSlice';
+import { useCatalogPreload } from './store/useCatalogPreload';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
+  useCatalogPreload();
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {

@@ -12,5 +12,11 @@ jest.mock('react-native-safe-area-context', () => ({
 
 setUpTests();
 
+// React Native's Jest preset lacks these globals.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback: () => void) => setTimeout(callback),
+  cancelIdleCallback: (handle: number) => clearTimeout(handle),
+});
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

@@ -8,6 +8,8 @@ import type { TabName, TabParams, TabStackParams } from '../routes';
 import { StoichiometryScreen } from '../stoichiometry/StoichiometryScreen';
 import { AmountsScreen } from '../substances/amounts/AmountsScreen';
 import { CompositionScreen } from '../substances/composition/CompositionScreen';
+import { ElementSubstancesScreen } from '../substances/ElementSubstancesScreen';
+import { SubstanceDetailScreen } from '../substances/SubstanceDetailScreen';
 import { SubstancesScreen } from '../substances/SubstancesScreen';
 
 const Stack = createNativeStackNavigator<TabStackParams>();
@@ -26,6 +28,8 @@ export function TabStack({ route }: BottomTabScreenProps<TabParams>): ReactEleme
       <Stack.Screen name="TabHome" component={HOME_SCREENS[route.name]} />
       <Stack.Screen name="Amounts" component={AmountsScreen} />
       <Stack.Screen name="Composition" component={CompositionScreen} />
+      <Stack.Screen name="SubstanceDetail" component={SubstanceDetailScreen} />
+      <Stack.Screen name="ElementSubstances" component={ElementSubstancesScreen} />
     </Stack.Navigator>
   );
 }

@@ -6,7 +6,7 @@ import { getNameKey } from './nameKeys';
 import { readLine } from './search/scanColumn';
 import type { Catalog, Substance } from './types';
 
-const TRAILING_CHARGE = /[+-]\)?$/;
+const TRAILING_CHARGE = /\w[ ^]?[+-]\)?$/;
 
 export function findSubstanceById(id: string, catalog: Catalog): Substance | null {
   return catalog.substances.find(substance => substance.id === id) ?? null;

@@ -17,6 +17,10 @@ function isNumeral(word: string): boolean {
   return ROMAN_NUMERALS.includes(word) || Number.isInteger(Number(word));
 }
 
+export function canMatchInsideWord(word: string): boolean {
+  return word.length >= MIN_INFIX_LENGTH && !isNumeral(word) && !word.includes(' ');
+}
+
 /** "iron 3 chloride" may mean iron(III) chloride, and "zinc(II) oxide" is listed without numeral. */
 function listWordVariants(words: string[]): string[][] {
   const numeralIndex = words.findIndex((word, index) => index > 0 && isNumeral(word));
@@ -44,9 +48,7 @@ function findLines(
     isNumeral(word) && !(isLastWordOpen && index === words.length - 1) ? ` ${word} ` : ` ${word}`,
   );
   const infixPatterns = words.map((word, index) =>
-    word.length >= MIN_INFIX_LENGTH && !isNumeral(word) && !word.includes(' ')
-      ? word
-      : prefixPatterns[index],
+    canMatchInsideWord(word) ? word : prefixPatterns[index],
   );
   const matches = scanColumn(names, infixPatterns, scope, maxCount);
   // Matches inside words must not crowd out the better matches of less common substances.

@@ -1,7 +1,7 @@
 import { findFormulaReadings } from '../../chemistry/parsing/parseFormula';
 import { findSubstancesByFormula } from '../findSubstances';
 import { splitNameWords } from '../nameKeys';
-import type { Catalog } from '../types';
+import type { Catalog, Substance } from '../types';
 import { matchNames } from './matchNames';
 
 export const MIN_CORRECTED_LENGTH = 4;
@@ -48,7 +48,7 @@ function findNearWords(word: string, wordsByLength: string[][]): string[] {
   return [nearestWords, nearWords].find(words => words.length > 0) ?? [word];
 }
 
-function correctSpelling(query: string, catalog: Catalog): string[] {
+function correctSpelling(query: string, catalog: Catalog, scope: Substance[]): string[] {
   const words = splitNameWords(query);
   if (words.length > MAX_WORD_COUNT) {
     return [];
@@ -63,7 +63,7 @@ function correctSpelling(query: string, catalog: Catalog): string[] {
     .map(phrase => phrase.join(' '))
     .filter(text => text !== words.join(' '))
     .flatMap(text =>
-      matchNames(text, catalog.substances, 1, catalog)
+      matchNames(text, scope, 1, catalog)
         .slice(0, 1)
         .map(({ substance }) => ({ text, rank: substance.commonnessRank })),
     )
@@ -72,15 +72,21 @@ function correctSpelling(query: string, catalog: Catalog): string[] {
 }
 
 /** "H20" for H2O. */
-function correctZeros(query: string, catalog: Catalog): string[] {
+function correctZeros(query: string, catalog: Catalog, scope: Substance[]): string[] {
   return query.includes('0')
     ? findFormulaReadings(query.replace(/0/g, 'O'), catalog)
-        .filter(formula => findSubstancesByFormula(formula, catalog).length > 0)
+        .filter(formula =>
+          findSubstancesByFormula(formula, catalog).some(match => scope.includes(match)),
+        )
         .map(({ formula }) => formula)
     : [];
 }
 
-/** Near spellings of query, the likeliest first. Each of them finds a substance. */
-export function suggestQueries(query: string, catalog: Catalog): string[] {
-  return [...correctZeros(query, catalog), ...correctSpelling(query, catalog)];
+/** Near spellings of query, the likeliest first. Each of them finds a substance in scope. */
+export function suggestQueries(
+  query: string,
+  catalog: Catalog,
+  scope: Substance[] = catalog.substances,
+): string[] {
+  return [...correctZeros(query, catalog, scope), ...correctSpelling(query, catalog, scope)];
 }

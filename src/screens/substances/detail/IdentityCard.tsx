@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTemperatureUnit } from '../../../store/settingsSlice';
+import { ROOM_TEMPERATURE_C } from '../../../utils/catalog/getPhaseRanges';
+import type { PhysicalState, Substance } from '../../../utils/catalog/types';
+import type { ParsedFormula } from '../../../utils/chemistry/types';
+import { MISSING_VALUE } from '../../../utils/format/formatNumber';
+import { formatTemperature } from '../../../utils/format/formatTemperature';
+import { STATE_LABELS } from '../../../utils/format/physicalLabels';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FormulaText } from '../../components/FormulaText';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { STATE_ICONS } from '../stateIcons';
+import { useCopyText } from './useCopyText';
+
+/** A longer name takes a smaller font, so that the values stay on the first screenful. */
+const MAX_TITLE_LENGTH = 20;
+
+interface IdentityCardProps {
+  formula: ParsedFormula;
+  substance: Substance | null;
+  candidateCount: number;
+}
+
+function getCaption({ formula, substance, candidateCount }: IdentityCardProps): string {
+  if (substance) {
+    const casText = substance.casNumber && `CAS\u00a0${substance.casNumber}`;
+    return [substance.synonyms[0], casText].filter(Boolean).join(' · ');
+  }
+  if (formula.charge !== 0) {
+    return 'A charged particle has no physical data of its own.';
+  }
+  return candidateCount === 0
+    ? 'Not in the catalog. The values below follow from the formula.'
+    : 'The formula alone does not say which substance this is. The matches are listed below.';
+}
+
+function StateBadge({ state }: { state: PhysicalState }): ReactElement {
+  const styles = useStyles();
+  const temperature = formatTemperature(ROOM_TEMPERATURE_C, useAppSelector(selectTemperatureUnit));
+  return (
+    <View style={styles.badge}>
+      {state !== 'unknown' && <Icon name={STATE_ICONS[state]} color="resultAccent" size={16} />}
+      <AppText variant="label" color="resultAccent" style={styles.shrinking}>
+        {state === 'unknown'
+          ? `State at ${temperature}: ${MISSING_VALUE}`
+          : `${STATE_LABELS[state]} at ${temperature}`}
+      </AppText>
+    </View>
+  );
+}
+
+export function IdentityCard(props: IdentityCardProps): ReactElement {
+  const { formula, substance } = props;
+  const styles = useStyles();
+  const copyText = useCopyText();
+
+  return (
+    <Card variant="result" style={styles.card}>
+      {substance && (
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant={substance.name.length > MAX_TITLE_LENGTH ? 'value' : 'title'}
+            color="resultText"
+            selectable
+            style={styles.shrinking}
+          >
+            {substance.name}
+          </AppText>
+          <StateBadge state={substance.stateAt25C} />
+        </View>
+      )}
+      <View style={styles.formulaRow}>
+        <FormulaText
+          formula={formula.formula}
+          variant={substance ? 'value' : 'result'}
+          color="resultAccent"
+          style={styles.shrinking}
+        />
+        <IconButton
+          label="Copy formula"
+          icon="content-copy"
+          iconSize={18}
+          color="resultSecondary"
+          onPress={() => copyText(formula.formula)}
+        />
+      </View>
+      <AppText variant="caption" color="resultSecondary">
+        {getCaption(props)}
+      </AppText>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { gap: 0 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  formulaRow: { flexDirection: 'row', alignItems: 'center' },
+  shrinking: { flexShrink: 1, minWidth: 0 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.resultControl,
+  },
+}));

@@ -1,0 +1,124 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSigFigs } from '../../../store/settingsSlice';
+import { findMatchedAlias, splitAtMatches } from '../../../utils/catalog/search/explainMatch';
+import type { Substance } from '../../../utils/catalog/types';
+import { formatSignificant } from '../../../utils/format/formatNumber';
+import { STATE_LABELS } from '../../../utils/format/physicalLabels';
+import { typesetFormula } from '../../../utils/format/typesetFormula';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import {
+  createThemedStyles,
+  RADII,
+  SPACING,
+  STATE_COLORS,
+  useScheme,
+  type TextVariant,
+} from '../../theme';
+import { STATE_ICONS } from '../stateIcons';
+
+/** Below this width, measured in text size, the unit goes under the molar mass. */
+const MIN_WIDE_WIDTH = 360;
+
+interface SubstanceRowProps {
+  substance: Substance;
+  query: string;
+  /** The rows together form one card. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+function highlightMatches(text: string, query: string, variant: TextVariant): ReactNode[] {
+  return splitAtMatches(text, query).map((segment, index) =>
+    segment.isMatch ? (
+      <AppText key={index} variant={variant} color="accent">
+        {segment.text}
+      </AppText>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
+export function SubstanceRow({
+  substance,
+  query,
+  isFirst,
+  isLast,
+  onPress,
+}: SubstanceRowProps): ReactElement {
+  const styles = useStyles();
+  const stateColors = STATE_COLORS[useScheme()];
+  const { width, fontScale } = useWindowDimensions();
+  const { name, formula, stateAt25C } = substance;
+  const molarMass = formatSignificant(substance.molarMass, useAppSelector(selectSigFigs));
+  const alias = findMatchedAlias(substance, query);
+
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isFirst && <View style={styles.divider} />}
+      <Touchable
+        label={`${name}, ${formula}, ${molarMass} g/mol`}
+        accessibilityHint={stateAt25C === 'unknown' ? undefined : STATE_LABELS[stateAt25C]}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <View style={[styles.stateBadge, { backgroundColor: stateColors[stateAt25C] }]}>
+          <Icon name={STATE_ICONS[stateAt25C]} color="text" size={20} />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="strong" numberOfLines={3}>
+            {highlightMatches(name, query, 'strong')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {typesetFormula(formula)}
+            {alias !== null && [' · ', ...highlightMatches(alias, query, 'caption')]}
+          </AppText>
+        </View>
+        <View style={width / fontScale < MIN_WIDE_WIDTH ? styles.stackedMass : styles.inlineMass}>
+          <AppText variant="bodyMedium" isTabular>
+            {molarMass}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            g/mol
+          </AppText>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cell: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  divider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  stateBadge: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
+  texts: { flex: 1 },
+  inlineMass: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  stackedMass: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,11 @@
+import { Keyboard } from 'react-native';
+import { useAppNavigation } from '../../components/useAppNavigation';
+import type { SubstanceReference } from '../../routes';
+
+export function useOpenDetail(): (reference: SubstanceReference) => void {
+  const navigation = useAppNavigation();
+  return reference => {
+    Keyboard.dismiss();
+    navigation.navigate('SubstanceDetail', reference);
+  };
+}
