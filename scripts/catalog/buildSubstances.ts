@@ -3,28 +3,20 @@ import { addElementMolecules } from './addElementMolecules';
 import { resolveFormula } from './formulas/resolveFormula';
 import { groupBy } from './groupBy';
 import { createElementCatalog } from './index/buildSubstanceIndex';
+import { isWorthListing } from './isWorthListing';
 import { joinSourceTables } from './joinSourceTables';
 import { assignNames } from './names/assignNames';
 import { chooseNames } from './names/chooseNames';
 import { getCrcName } from './names/cleanCrcName';
 import { createNameVocabulary, type NameVocabulary } from './names/createNameVocabulary';
+import { PROPERTY_CORRECTIONS } from './overrides/propertyCorrections';
 import { getPhysicalProperties } from './properties/getPhysicalProperties';
 import { getThermochemistry } from './properties/getThermochemistry';
 import { sortByCommonness } from './ranking/sortByCommonness';
+import { removeDuplicateFormulas } from './removeDuplicateFormulas';
 import type { SourceRecord, SourceTables } from './sources/types';
 import type { Draft, DroppedRecord } from './types';
 import { roundToDecimals } from './units';
-
-/** A handbook entry is worth its molar mass alone; any other record needs a value. */
-function isWorthListing({ record, properties, thermochemistry }: Draft): boolean {
-  const listing = record.teaching ?? record.element ?? record.crcInorganic ?? record.crcOrganic;
-  const value =
-    properties.meltingPointC ??
-    properties.boilingPointC ??
-    thermochemistry.solid ??
-    thermochemistry.liquid;
-  return listing !== undefined || value !== undefined;
-}
 
 function createDraft(
   record: SourceRecord,
@@ -36,17 +28,20 @@ function createDraft(
     return resolution;
   }
   const { formula } = resolution;
-  const draft = {
-    record,
-    formula,
-    names: chooseNames(record, formula, vocabulary, catalog),
-    properties: getPhysicalProperties(record, formula, catalog.elements),
-    thermochemistry: getThermochemistry(record),
-  };
-  if (draft.names.length === 0) {
+  const names = chooseNames(record, formula, vocabulary, catalog);
+  if (names.length === 0) {
     return { dropReason: 'no usable name' };
   }
-  return isWorthListing(draft) ? { draft } : { dropReason: 'no usable value' };
+  const correction = PROPERTY_CORRECTIONS.get(names[0]) ?? {};
+  const properties = getPhysicalProperties(record, formula, correction, catalog.elements);
+  const thermochemistry = getThermochemistry(
+    record,
+    formula.formula,
+    properties.stateAt25C,
+    correction.wrongThermochemistryPhase,
+  );
+  const draft = { record, formula, names, properties, thermochemistry };
+  return isWorthListing(draft, catalog.elements) ? { draft } : { dropReason: 'no usable value' };
 }
 
 function getElementSymbol({ formula }: Draft): string | null {
@@ -83,7 +78,7 @@ export function buildSubstances(
   elements: Element[],
 ): { substances: Substance[]; droppedRecords: DroppedRecord[] } {
   const catalog = createElementCatalog(elements);
-  const records = addElementMolecules(joinSourceTables(tables));
+  const records = addElementMolecules(joinSourceTables(tables, elements));
   const vocabulary = createNameVocabulary(records);
   const droppedRecords: DroppedRecord[] = [];
   const reportDrop = (record: SourceRecord, reason: string): void => {
@@ -99,8 +94,9 @@ export function buildSubstances(
     }
     return [result.draft];
   });
-  const namedDrafts = assignNames(sortByCommonness(drafts), (draft, reason) =>
-    reportDrop(draft.record, reason),
+  const namedDrafts = assignNames(
+    removeDuplicateFormulas(sortByCommonness(drafts), reportDrop),
+    reportDrop,
   );
   const isomers = groupBy(namedDrafts, draft => draft.formula.hillFormula);
   const substances = namedDrafts.map((draft, rank) =>

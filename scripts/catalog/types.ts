@@ -19,3 +19,5 @@ export interface DroppedRecord {
   name: string;
   reason: string;
 }
+
+export type ReportDrop = (record: SourceRecord, reason: string) => void;

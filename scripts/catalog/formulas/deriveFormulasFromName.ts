@@ -1,4 +1,5 @@
 import type { Element } from '../../../src/utils/catalog/types';
+import { WRITTEN_FORMULAS } from '../overrides/writtenFormulas';
 import { deriveHydrideFormula } from './deriveHydrideFormula';
 import { listSaltFormulas } from './listSaltFormulas';
 import { appendWater, splitHydrateName } from './numerals';
@@ -26,6 +27,10 @@ function isAlloyLike(name: string, elements: Element[]): boolean {
 
 /** Applies inorganic nomenclature: "Copper(II) sulfate pentahydrate" gives "CuSO4·5H2O". */
 export function deriveFormulasFromName(name: string, elements: Element[]): DerivedFormulas {
+  const writtenFormula = WRITTEN_FORMULAS.get(name.toLowerCase());
+  if (writtenFormula !== undefined) {
+    return { candidates: [writtenFormula], definite: writtenFormula };
+  }
   const [, unlabelledName = name, label = ''] = LABEL_PATTERN.exec(name) ?? [];
   if (FORMULA_LABEL_PATTERN.test(label)) {
     return { candidates: [label], definite: label };

@@ -3,6 +3,7 @@ import { getHillFormula } from '../../../src/utils/chemistry';
 import type { AtomCounts } from '../../../src/utils/chemistry/types';
 import type { Identity } from '../sources/types';
 import { type AnalyzedFormula, analyzeFormula } from './analyzeFormula';
+import { countMissingHydrogens } from './countMissingHydrogens';
 import { appendWater, formatCount, splitHydrateName } from './numerals';
 
 /** The writing order of the nonmetals, after any metal. */
@@ -14,7 +15,7 @@ function formatInorganic(atomCounts: AtomCounts, isAcid: boolean): string {
     if (isAcid) {
       return symbol === 'H' ? -2 : ACID_ORDER.indexOf(symbol);
     }
-    return NONMETAL_ORDER.indexOf(symbol);
+    return /^(Li|Na|K|Rb|Cs)$/.test(symbol) ? -2 : NONMETAL_ORDER.indexOf(symbol);
   };
   return Object.keys(atomCounts)
     .sort((left, right) => getOrder(left) - getOrder(right))
@@ -26,7 +27,7 @@ function formatInorganic(atomCounts: AtomCounts, isAcid: boolean): string {
 function removeWater(atomCounts: AtomCounts, waterCount: number): AtomCounts | null {
   const remainingCounts = Object.entries({
     ...atomCounts,
-    H: (atomCounts.H ?? 0) - 2 * waterCount,
+    H: atomCounts.H - 2 * waterCount,
     O: (atomCounts.O ?? 0) - waterCount,
   });
   return remainingCounts.some(([, count]) => count < 0)
@@ -52,7 +53,10 @@ export function getStructureFormula(
   if (structure === null || (components.length > 1 && drawnWaterCount !== waterCount)) {
     return null;
   }
-  const atomCounts = removeWater(structure.atomCounts, drawnWaterCount);
+  const hydrogenCount =
+    (structure.atomCounts.H ?? 0) +
+    ('C' in structure.atomCounts ? countMissingHydrogens(identity.smiles) : 0);
+  const atomCounts = removeWater({ ...structure.atomCounts, H: hydrogenCount }, drawnWaterCount);
   if (atomCounts === null || (waterCount > 0 && drawnWaterCount === 0)) {
     return null;
   }

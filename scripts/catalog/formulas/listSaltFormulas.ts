@@ -7,7 +7,7 @@ type CountedIon = Ion & { count: number };
 export interface SaltFormulas {
   /** Charge-neutral and in lowest terms, smallest first. */
   neutral: string[];
-  /** Any other ratio of a two-term name, as in Fe3O4, N2O4 or CaB6. */
+  /** Any other ratio of a binary compound or a carbonyl, as in Fe3O4, N2O4 or CaB6. */
   other: string[];
 }
 
@@ -66,6 +66,8 @@ function isNeutralInLowestTerms(ions: CountedIon[]): boolean {
 export function listSaltFormulas({ cations, anions }: SaltName): SaltFormulas {
   const terms = [...cations, ...anions];
   const isBinary = terms.length === 2;
+  const hasFreeRatio =
+    isBinary && anions[0].ions.every(ion => /^[A-Z][a-z]?$|^CO$/.test(ion.formula));
   const combinations = listCombinations(terms, isBinary ? MAX_BINARY_COUNT : MAX_MIXED_COUNT);
   const formatAll = (selection: CountedIon[][]): string[] => [
     ...new Set(
@@ -76,6 +78,8 @@ export function listSaltFormulas({ cations, anions }: SaltName): SaltFormulas {
   ];
   return {
     neutral: formatAll(combinations.filter(isNeutralInLowestTerms)),
-    other: isBinary ? formatAll(combinations.filter(ions => !isNeutralInLowestTerms(ions))) : [],
+    other: hasFreeRatio
+      ? formatAll(combinations.filter(ions => !isNeutralInLowestTerms(ions)))
+      : [],
   };
 }

@@ -62,13 +62,17 @@ function parseAnion(word: string): NameTerm[] | null {
   if (wholeWordIons) {
     return [{ ions: wholeWordIons }];
   }
+  const complexTerms = parseComplexAnion(word);
+  if (complexTerms) {
+    return complexTerms;
+  }
   const unelidedWord = word
     .replace(/^monoxide/, 'monooxide')
     .replace(/(tr|t|x|c)oxide$/, '$1aoxide');
   const [, oxidePrefix, oxy, prefix, name] = ANION_PATTERN.exec(unelidedWord) ?? [];
   const ions = ANIONS.get(name);
   if (ions === undefined) {
-    return parseComplexAnion(word);
+    return null;
   }
   const term = { ions, count: parsePrefix(prefix) };
   return oxy ? [{ ions: [OXIDE], count: parsePrefix(oxidePrefix) ?? 1 }, term] : [term];
@@ -104,5 +108,5 @@ export function parseSaltName(name: string, elements: Element[]): SaltName | nul
       return null;
     }
   }
-  return anions.length > 0 ? { cations, anions } : null;
+  return anions.length > 0 && cations.length <= 2 ? { cations, anions } : null;
 }

@@ -1,6 +1,8 @@
 import type { Catalog } from '../../../src/utils/catalog/types';
 import { getAtomsPerMolecule } from '../elements/getBulkProperties';
 import { cleanCrcName, getCrcName } from '../names/cleanCrcName';
+import { restoreCase } from '../names/restoreCase';
+import { MISFILED_STRUCTURES } from '../overrides/misfiledStructures';
 import type { SourceRecord } from '../sources/types';
 import { IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL, MAX_GAS_DENSITY_G_PER_CM3 } from '../units';
 import { type AnalyzedFormula, analyzeFormula } from './analyzeFormula';
@@ -45,30 +47,44 @@ export function resolveFormula(record: SourceRecord, catalog: Catalog): FormulaR
     return toResolution(analyzeFormula(statedFormula, catalog), 'the formula does not parse');
   }
 
-  const name = cleanCrcName(getCrcName(record) ?? identity?.names[0] ?? '');
+  if (MISFILED_STRUCTURES.has(record.casNumber)) {
+    return { dropReason: 'the structure is another compound' };
+  }
+
+  const name = cleanCrcName(getCrcName(record) ?? restoreCase(identity?.names[0] ?? ''));
   const derived = deriveFormulasFromName(name, catalog.elements);
   const candidates = derived.candidates.flatMap(text => analyzeFormula(text, catalog) ?? []);
   const structure = identity ? getStructureFormula(identity, name, catalog) : null;
   const confirmed = candidates.find(({ hillFormula }) => hillFormula === structure?.hillFormula);
 
+  const definite = derived.definite === null ? null : analyzeFormula(derived.definite, catalog);
+  const fault =
+    identity && structure && findStructureFault(identity, structure, name, catalog.elements);
+
   const handbookMolarMass = getHandbookMolarMass(record);
   if (handbookMolarMass !== null) {
+    const match = [confirmed, ...candidates, structure].find(
+      formula => formula && isSameMolarMass(formula.molarMass, handbookMolarMass),
+    );
+    // The masses of radioactive compounds are rounded, and a few densities were revised later.
+    const isDefiniteClose =
+      definite && Math.abs(definite.molarMass / handbookMolarMass - 1) < 0.005;
     return toResolution(
-      [confirmed, ...candidates, structure].find(
-        formula => formula && isSameMolarMass(formula.molarMass, handbookMolarMass),
-      ),
+      match ?? (isDefiniteClose ? definite : null),
       "no formula has the handbook's molar mass",
     );
   }
-  if (derived.definite !== null) {
-    return toResolution(analyzeFormula(derived.definite, catalog), 'the formula does not parse');
+  // PubChem's own names are less exact than the handbook's, so its structure must agree.
+  if (
+    definite !== null &&
+    (getCrcName(record) !== undefined || confirmed?.formula === definite.formula)
+  ) {
+    return { formula: definite };
   }
   if (candidates.length > 0) {
-    return toResolution(confirmed, 'the name is ambiguous and no structure fits it');
+    return toResolution(fault ? null : confirmed, 'no structure confirms the name');
   }
-  if (identity === undefined || structure === null) {
-    return { dropReason: 'no structure, and the name gives no formula' };
-  }
-  const fault = findStructureFault(identity, structure, name, catalog.elements);
-  return fault === null ? { formula: structure } : { dropReason: fault };
+  return fault
+    ? { dropReason: fault }
+    : toResolution(structure, 'no structure, and the name gives no formula');
 }

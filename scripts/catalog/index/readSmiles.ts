@@ -41,7 +41,7 @@ function addBond(left: SmilesAtom, right: SmilesAtom, order: number): void {
 }
 
 /** Reads one molecule in Kekulé form, as PubChem writes it. Null for a salt or an isotope. */
-export function readSmiles(smiles: string): StructureAtom[] | null {
+export function readSmiles(smiles: string): SmilesAtom[] | null {
   const atoms: SmilesAtom[] = [];
   const branchPoints: SmilesAtom[] = [];
   const openRings = new Map<string, { atom: SmilesAtom; order: number }>();

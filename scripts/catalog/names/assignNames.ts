@@ -1,5 +1,6 @@
 import { groupBy } from '../groupBy';
-import type { Draft } from '../types';
+import type { Draft, ReportDrop } from '../types';
+import { isRedundantSynonym } from './isRedundantSynonym';
 
 const MAX_SYNONYM_COUNT = 3;
 const MAX_SYNONYM_LENGTH = 45;
@@ -33,10 +34,7 @@ function removeNeedlessLabels(drafts: Draft[]): Draft[] {
  * Gives each name to one substance only. drafts are in rank order, so the more common substance
  * keeps a contested name, and a display name takes priority over a synonym.
  */
-export function assignNames(
-  drafts: Draft[],
-  reportDrop: (draft: Draft, reason: string) => void,
-): Draft[] {
+export function assignNames(drafts: Draft[], reportDrop: ReportDrop): Draft[] {
   const takenKeys = new Set<string>();
   const claimName = (name: string): boolean => {
     const isFree = !takenKeys.has(getNameKey(name));
@@ -47,7 +45,7 @@ export function assignNames(
     const isFree = claimName(draft.names[0]);
     draft.record.teaching?.synonyms.forEach(claimName);
     if (!isFree) {
-      reportDrop(draft, 'a more common substance has the same name');
+      reportDrop(draft.record, 'a more common substance has the same name');
     }
     return isFree;
   });
@@ -55,7 +53,9 @@ export function assignNames(
     const synonyms = [...(draft.record.teaching?.synonyms ?? [])];
     for (const name of draft.record.teaching ? [] : draft.names.slice(1)) {
       const isUsable =
-        name.length <= MAX_SYNONYM_LENGTH && !name.includes(', ') && !LABEL_PATTERN.test(name);
+        name.length <= MAX_SYNONYM_LENGTH &&
+        !LABEL_PATTERN.test(name) &&
+        !isRedundantSynonym(name, [draft.names[0], ...synonyms]);
       if (synonyms.length < MAX_SYNONYM_COUNT && isUsable && claimName(name)) {
         synonyms.push(name);
       }

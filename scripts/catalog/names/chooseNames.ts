@@ -8,28 +8,36 @@ import { listStructureNames, type StructureNames } from './listStructureNames';
 
 /** Chemical Abstracts index style, which few chemists write or say. */
 const INDEX_STYLE_PATTERN =
-  /, |benzenamine|benzene(meth|eth|prop|acet|but)|enecarboxaldehyde|benzenedicarboxyl|naphthalen(ol|amine|ecarbox)|pyridinamine/i;
+  /, |benzenamine|benzene(meth|eth|prop|acet|but)|enecarboxaldehyde|benzenedicarboxyl|naphthalen(ol|amine|ecarbox)|pyridin(amine|ecarboxylic)|quinolinol|benzenediamine|aniline-\d|anthracenedione|\dH(\)-|-\d-)|pyridinecarboxamide|oxiranemeth|oxetanone|oxepanone/i;
+const LONG_NAME_LENGTH = 28;
 const NO_STRUCTURE_NAMES: StructureNames = { genericName: null, commonNames: [], iupacName: null };
 
-function isSystematic(name: string): boolean {
-  return /[\d(,]/.test(name);
+/** A single word without a chemical ending, unlike the generic name: "Valium" for diazepam. */
+function isBrandName(crcName: string, { genericName }: StructureNames): boolean {
+  const isCoinedWord =
+    /^[A-Z][a-z]+$/.test(crcName) &&
+    !/([aeioy]ne|ol|[io]le|al|in|ide|ose|ate|urea|yl|an)$/.test(crcName);
+  return isCoinedWord && genericName !== null && genericName.slice(0, 3) !== crcName.slice(0, 3);
 }
 
 /** The handbook's name stands unless a generic name or a plainer one is in wider use. */
 function choosePrimaryName(crcName: string | null, structureNames: StructureNames): string | null {
   const { genericName, commonNames, iupacName } = structureNames;
-  const [commonName] = commonNames;
+  const commonName = commonNames.find(name => !/acid .*ester$/.test(name));
   if (crcName === null) {
-    return genericName ?? commonName ?? iupacName;
+    return genericName ?? commonName ?? iupacName ?? commonNames[0] ?? null;
   }
-  if (genericName !== null && isSystematic(crcName) && crcName.length > 2 * genericName.length) {
+  if (
+    genericName !== null &&
+    (crcName.length > LONG_NAME_LENGTH || isBrandName(crcName, structureNames))
+  ) {
     return genericName;
   }
   const isPlainer =
     commonName !== undefined &&
     (crcName.includes(', ') ||
-      (INDEX_STYLE_PATTERN.test(crcName) && commonName.length <= crcName.length) ||
-      (crcName.length > 30 && commonName.length < crcName.length / 2));
+      (INDEX_STYLE_PATTERN.test(crcName) && commonName.length <= crcName.length + 2) ||
+      (crcName.length > LONG_NAME_LENGTH && commonName.length < crcName.length / 2));
   if (isPlainer) {
     return commonName;
   }
@@ -62,7 +70,7 @@ export function chooseNames(
     names = [
       choosePrimaryName(crcName, structureNames),
       genericName,
-      crcName,
+      crcName && !isBrandName(crcName, structureNames) ? crcName : null,
       commonNames[0],
       isOrganic(formula) ? iupacName : null,
       ...commonNames,

@@ -9,6 +9,9 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^Phosphorothioc/, 'Thiophosphoryl'],
   [/^Water-t2$/, 'Tritium oxide'],
   [/^Hydrogen-t2$/, 'Tritium'],
+  [/^Hydrogen-t1$/, 'Hydrogen tritide'],
+  [/^Sulfur fluoride \[SSF2\]$/, 'Thiothionyl fluoride [SSF2]'],
+  [/ \(R\)-$/, ''],
   [/^Hydrogen-d1$/, 'Hydrogen deuteride'],
   [/^Hydrogen (\w+)-d$/, 'Deuterium $1'],
   [/^Lithium hydride-d$/, 'Lithium deuteride'],
@@ -16,6 +19,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(?<=[ )]|fluoro-)2,4-pentanedioate/, 'acetylacetonate'],
   [/fluoro-acetylacetonate/, 'fluoroacetylacetonate'],
   [/ ethanolate$/, ' ethoxide'],
+
   [/^(cis|trans), (cis|trans)/, '$1,$2'],
   // A name without a descriptor is understood to be the racemate.
   [/, \((±|DL)\)-?$/, ''],
@@ -25,6 +29,9 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/, ((?:mono|di|tri)?(?:hydrate|hydrochloride|hydrobromide)|\w+ salt)$/, ' $1'],
   [/ monohydrochloride/, ' hydrochloride'],
 ];
+
+/** Dyes are in title case, and moving "basic" to the front leaves a capital behind. */
+const TITLE_CASE_WORD_PATTERN = /(?<=^[A-Z][A-Za-z ]* )[A-Z][a-z]{2,}/g;
 
 export function getCrcName(record: SourceRecord): string | undefined {
   return (record.crcInorganic ?? record.crcOrganic ?? record.thermodynamics)?.name;
@@ -36,5 +43,5 @@ export function cleanCrcName(crcName: string): string {
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     crcName,
   );
-  return capitalizeName(name.replace(/^Basic \w/, text => `B${text.slice(1).toLowerCase()}`));
+  return capitalizeName(name.replace(TITLE_CASE_WORD_PATTERN, word => word.toLowerCase()));
 }

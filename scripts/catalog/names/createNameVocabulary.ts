@@ -11,10 +11,10 @@ export interface NameVocabulary {
 
 const MIN_TRIVIAL_WORD_LENGTH = 7;
 /** Synonyms are ordered by use, and the long tail holds most of the misfiled ones. */
-export const RELIABLE_NAME_COUNT = 8;
+export const RELIABLE_NAME_COUNT = 6;
 const ALLOWED_CHARACTERS = /^[a-zα-ω\d ,.'()[\]+-]+$/;
 const MALFORMED_PATTERNS = [
-  /, |,$|-$|- | -|^[-,.]|--| {2}|\d{3}| \d+$|\(\d:\d\)/,
+  /, |,$|-$|- | -|^[-,.]|--| {2}|\d{3}|[ -]\d+$|\dci|\(\d:\d\)/,
   // An inverted name without its space, or a trailing annotation such as "(8ci)" or "[usan]".
   /[a-z]{3},|,[a-z]{2}(?<!,ci|,tr|,al|,be)| [([][^ ]*[)\]]$| [a-z]{1,2}$/,
   // A substituent split from its parent: "2-chloro phenol", "ethyl-benzene".
@@ -24,7 +24,7 @@ const MALFORMED_PATTERNS = [
 ];
 /** English endings: "benzol", "anilin" and "chlorid" are German. */
 const FOREIGN_ENDING_PATTERN =
-  /(benzol|toluol|xylol|id|(?<!fur|pyr|oph|apt|lg)an|en|amin|anilin|idin|olin|at|on|o)$(?<!acid|phen)/;
+  /(benzol|toluol|xylol|id|(?<!fur|pyr|oph|apt|lg)an|en|amin|anilin|idin|olin|at|on|o)$(?<!acid)/;
 
 function splitWords(name: string): string[] {
   return name.toLowerCase().match(/[a-z]{3,}/g) ?? [];

@@ -26,6 +26,18 @@ function findGenericName(identity: Identity): string | null {
   );
 }
 
+/** A name such as "mcpa" is an abbreviation. */
+function formatGenericName(name: string): string {
+  return /^[a-z]{3,4}$/.test(name) && /[^aeiouy]{3}/.test(name)
+    ? name.toUpperCase()
+    : restoreCase(name);
+}
+
+/** One short word cannot describe a large molecule: "ethanox" only sounds systematic. */
+function isLikelyBrand(name: string, { molarMass }: AnalyzedFormula): boolean {
+  return molarMass > 200 && /^[a-z]{1,13}$/.test(name);
+}
+
 /** Rejects the name of a parent filed under its salt or hydrate, and the reverse. */
 function fitsStructure(name: string, identity: Identity, formula: AnalyzedFormula): boolean {
   const hasSeveralComponents = identity.smiles.includes('.');
@@ -41,7 +53,7 @@ export function listStructureNames(
   formula: AnalyzedFormula,
   vocabulary: NameVocabulary,
 ): StructureNames {
-  const format = (name: string): string => restoreCase(name, identity.iupacName);
+  const format = (name: string): string => restoreCase(name, identity);
   const genericName = findGenericName(identity);
   const iupacName = normalizeIupacName(identity.iupacName);
   const commonNames = identity.names
@@ -49,14 +61,15 @@ export function listStructureNames(
     .filter(
       (name, index) =>
         (vocabulary.isChemicalName(name) || (index === 0 && TRIVIAL_NAME_PATTERN.test(name))) &&
-        (index === 0 || !vocabulary.isSharedName(name)) &&
+        (index === 0 || !(vocabulary.isSharedName(name) || isLikelyBrand(name, formula))) &&
         fitsStructure(name, identity, formula),
     );
   const isGenericNameUsable =
     genericName !== null && (!identity.smiles.includes('.') || genericName.includes(' '));
   return {
-    genericName: isGenericNameUsable ? format(genericName) : null,
+    genericName: isGenericNameUsable ? formatGenericName(genericName) : null,
     commonNames: commonNames.map(format),
-    iupacName: /^[^;{}$]+$/.test(iupacName) && !/, |-$/.test(iupacName) ? format(iupacName) : null,
+    iupacName:
+      /^[^;{}$]+$/.test(iupacName) && !/, |-$|compd/.test(iupacName) ? format(iupacName) : null,
   };
 }

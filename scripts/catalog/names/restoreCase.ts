@@ -1,3 +1,8 @@
+import type { Identity } from '../sources/types';
+
+type Structure = Pick<Identity, 'iupacName' | 'smiles'>;
+
+const NO_STRUCTURE: Structure = { iupacName: '', smiles: '' };
 const GREEK_LETTERS: Record<string, string> = {
   alpha: 'α',
   beta: 'β',
@@ -35,12 +40,13 @@ export function capitalizeName(name: string): string {
 }
 
 /** "n-" is the straight chain in "n-butylamine" and the nitrogen locant in "n-butylaniline". */
-function isNitrogenLocant(followingText: string, iupacName: string): boolean {
-  return !STRAIGHT_CHAIN_PATTERN.test(followingText) || /(?<![a-z])n\d?'*[-,]/.test(iupacName);
+function isNitrogenLocant(followingText: string, { iupacName, smiles }: Structure): boolean {
+  const isPlainLocant = /n/i.test(smiles) && !STRAIGHT_CHAIN_PATTERN.test(followingText);
+  return isPlainLocant || /(?<![a-z])n\d?'*[-,]/.test(iupacName);
 }
 
 /** Rewrites one of PubChem's lower-case names in sentence case, with its locants and descriptors. */
-export function restoreCase(lowerCaseName: string, iupacName: string): string {
+export function restoreCase(lowerCaseName: string, structure = NO_STRUCTURE): string {
   const toUpperCase = (text: string): string => text.toUpperCase();
   const name = lowerCaseName
     .replace(GREEK_PATTERN, (_, letterName: string) => GREEK_LETTERS[letterName])
@@ -50,12 +56,14 @@ export function restoreCase(lowerCaseName: string, iupacName: string): string {
     )
     .replace(/(?<=\d[a-c]?'?)h(?=[-,)])/g, 'H')
     .replace(/(?<![a-z\d[])(?<!\[[^\]]*\d-|\[[a-z,]+)(dl|d|l)(?=-)/g, toUpperCase)
-    .replace(/(?<![a-z\d])n(?=\d?'*[-,(])/g, (letter, index: number, text: string) =>
-      isNitrogenLocant(text.slice(index + 1), iupacName) ? 'N' : letter,
+    .replace(
+      /(?<![a-z\d])(?<!(?:di|tri|tetra)-)n(?=\d?'*[-,(])/g,
+      (letter, index: number, text: string) =>
+        isNitrogenLocant(text.slice(index + 1), structure) ? 'N' : letter,
     )
     .replace(/(?<![a-z\d])[os](?=,[ons]\b)(?!,o')|(?<=\b[ONS],)[os]\b/g, toUpperCase)
     .replace(
-      /(?<![a-z\d])o(?=-\(?(?:acetyl|benzoyl|benzyl|methyl|ethyl|isopropylidene|[αβ]))/g,
+      /(?<![a-z\d])o(?=-\(?(?:acetyl|benzoyl|benzyl|methyl|ethyl|isopropyl|[αβ]))/g,
       (letter, index: number, text: string) =>
         /(\d|di|tri|tetra|penta)-$/.test(text.slice(0, index)) ||
         /phosph|hydroxylamine|oxime|thio|ine$/.test(text)
@@ -63,6 +71,6 @@ export function restoreCase(lowerCaseName: string, iupacName: string): string {
           : letter,
     )
     .replace(/(?<![a-z\d])s(?=-(?!tri|tetr|butyl))/g, 'S')
-    .replace(/(?<= )[a-z]\d{0,2}$/, toUpperCase);
+    .replace(/(?<= )[a-z]\d{0,2}(?= |$)|(?<=-)[a-z]$/, toUpperCase);
   return capitalizeName(name);
 }

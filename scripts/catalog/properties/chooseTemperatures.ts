@@ -8,6 +8,9 @@ export interface Reading {
   source: DataSource;
 }
 
+/** The handbook gives refractive indices for melts up to about this temperature. */
+const MAX_LIQUID_MELTING_POINT_C = 80;
+
 /** The readings of one transition, by priority. */
 export function listReadings(record: SourceRecord, transition: keyof Temperatures): Reading[] {
   const rows = [
@@ -27,13 +30,13 @@ function isInAgreement(left: Reading, right: Reading): boolean {
   return Math.abs(left.valueC - right.valueC) <= toleranceK;
 }
 
-/** The first reading that not all others contradict. No vote: the sources copy each other. */
-function chooseReading(readings: Reading[]): Reading | null {
-  const isAccepted = (reading: Reading): boolean =>
+/** The first reading, unless all others contradict it. No vote: the sources copy each other. */
+function chooseReading([reading, ...others]: Reading[]): Reading | null {
+  const isAccepted =
+    others.length === 0 ||
     reading.source === 'crc-inorganic' ||
-    readings.length === 1 ||
-    readings.some(other => other !== reading && isInAgreement(reading, other));
-  return readings.find(isAccepted) ?? null;
+    others.some(other => isInAgreement(reading, other));
+  return isAccepted ? (reading ?? null) : null;
 }
 
 /**
@@ -50,30 +53,36 @@ function isPlausibleBoilingPoint(valueC: number, atomCounts: AtomCounts): boolea
   );
 }
 
-/** The handbook leaves a point blank where the substance decomposes or sublimes instead. */
+function listCredibleMeltingReadings(record: SourceRecord, atomCounts: AtomCounts): Reading[] {
+  const readings = listReadings(record, 'meltingPointC');
+  if (readings[0]?.source.startsWith('crc')) {
+    return readings;
+  }
+  // The inorganic table is blank where a substance decomposes, and Wikidata then lists that
+  // temperature or a hydrate's.
+  if (record.crcInorganic || !('C' in atomCounts)) {
+    return [];
+  }
+  // A high value for one of the handbook's liquids belongs to a salt or a derivative of it.
+  const maxValueC = record.crcOrganic?.hasRefractiveIndex ? MAX_LIQUID_MELTING_POINT_C : Infinity;
+  return readings.filter(({ valueC }) => valueC <= maxValueC);
+}
+
+/** Boiling points come from the handbook only: Wikidata's others are mostly predictions. */
 export function chooseTemperatures(
   record: SourceRecord,
   atomCounts: AtomCounts,
 ): { melting: Reading | null; boiling: Reading | null } {
-  const { crcInorganic, crcOrganic } = record;
-  const isMeltingPointBlank = crcInorganic?.meltingPointC === null && !crcOrganic?.meltingPointC;
-  const boilingReadings = listReadings(record, 'boilingPointC');
-  const isBoilingPointBlank =
-    (crcInorganic ?? crcOrganic) && !boilingReadings[0]?.source.startsWith('crc');
-  const melting = isMeltingPointBlank ? null : chooseReading(listReadings(record, 'meltingPointC'));
-  const boiling = isBoilingPointBlank
-    ? null
-    : chooseReading(
-        boilingReadings.filter(({ valueC }) => isPlausibleBoilingPoint(valueC, atomCounts)),
-      );
+  const boilingReadings = listReadings(record, 'boilingPointC').filter(({ valueC }) =>
+    isPlausibleBoilingPoint(valueC, atomCounts),
+  );
+  const melting = chooseReading(listCredibleMeltingReadings(record, atomCounts));
+  const boiling = boilingReadings[0]?.source.startsWith('crc')
+    ? chooseReading(boilingReadings)
+    : null;
   if (melting === null || boiling === null || melting.valueC < boiling.valueC) {
     return { melting, boiling };
   }
-  // One of the two is wrong. A handbook value outranks another source's; otherwise both go.
-  const isMeltingTrusted = melting.source.startsWith('crc');
-  const isBoilingTrusted = boiling.source.startsWith('crc');
-  return {
-    melting: isMeltingTrusted && !isBoilingTrusted ? melting : null,
-    boiling: isBoilingTrusted && !isMeltingTrusted ? boiling : null,
-  };
+  // One of the two is wrong. The handbook outranks another source; against itself, both go.
+  return { melting: null, boiling: melting.source.startsWith('crc') ? null : boiling };
 }

@@ -1,6 +1,6 @@
 import type { DataSource, Element, PhysicalState } from '../../../src/utils/catalog/types';
 import type { AnalyzedFormula } from '../formulas/analyzeFormula';
-import { PROPERTY_CORRECTIONS } from '../overrides/propertyCorrections';
+import type { PropertyCorrection } from '../overrides/propertyCorrections';
 import type { SourceRecord } from '../sources/types';
 import type { SourcedProperties } from '../types';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../units';
 import { chooseTemperatures, listReadings, type Reading } from './chooseTemperatures';
 import { inferState } from './inferState';
+import { isPlausibleDensity } from './isPlausibleDensity';
 
 interface Density {
   value: number;
@@ -19,10 +20,11 @@ interface Density {
 function chooseDensity(
   record: SourceRecord,
   state: PhysicalState,
-  molarMass: number,
+  formula: AnalyzedFormula,
+  elements: Element[],
 ): Density | null {
   if (state === 'gas') {
-    return { value: computeIdealGasDensity(molarMass), source: 'ideal-gas' };
+    return { value: computeIdealGasDensity(formula.molarMass), source: 'ideal-gas' };
   }
   const inorganicDensity = record.crcInorganic?.densityGPerCm3;
   const organicDensity = record.crcOrganic?.densityGPerCm3;
@@ -31,7 +33,7 @@ function chooseDensity(
   }
   // The table appends the handbook's superscript temperature to the digits: 0.7893 at 20 °C is
   // listed as 0.78932.
-  return organicDensity
+  return organicDensity && isPlausibleDensity(organicDensity, state, formula, elements)
     ? { value: roundToSignificantFigures(organicDensity, 4), source: 'crc-organic' }
     : null;
 }
@@ -80,12 +82,13 @@ function getElementProperties(element: Element): SourcedProperties {
 export function getPhysicalProperties(
   record: SourceRecord,
   formula: AnalyzedFormula,
+  correction: PropertyCorrection,
   elements: Element[],
 ): SourcedProperties {
   if (record.element) {
     return getElementProperties(record.element);
   }
-  const correction = PROPERTY_CORRECTIONS.get(record.casNumber) ?? {};
+
   const chosen = chooseTemperatures(record, formula.atomCounts);
   const applyCorrection = (
     transition: 'meltingPointC' | 'boilingPointC',
@@ -104,7 +107,7 @@ export function getPhysicalProperties(
   const state = correction.state ?? inferState(record, formula, temperatures, elements);
   const density = correction.hasWrongDensity
     ? null
-    : chooseDensity(record, state, formula.molarMass);
+    : chooseDensity(record, state, formula, elements);
   return {
     ...toSourcedProperties(state, melting, boiling, density),
     sublimes: correction.sublimes ?? false,

@@ -9,6 +9,9 @@ import { listReadings } from './chooseTemperatures';
 const MIN_CONDENSED_ATOM_COUNT = 6;
 /** Solids that boil below this are rare, and the handbook gives their melting points. */
 const MAX_LIQUID_BOILING_POINT_C = 120;
+/** An ammonium salt, a hydrate, or a metal's salt of a common oxoacid. */
+const IONIC_FORMULA_PATTERN =
+  /^\(?NH4|·|^(?!Cl|Br)[A-Z][a-z]\d?\(?(SO[34]|NO3|CO3|PO4|OH|C2O4|CrO4|CH3COO)/;
 const SALT_FORMING_CATEGORIES = ['alkali', 'alkaline-earth', 'lanthanide'];
 
 function isTooLargeForGas({ atomCounts }: AnalyzedFormula): boolean {
@@ -33,7 +36,7 @@ function isIonicSolid(
   return (
     (hasSaltFormingMetal && !isOrganometallic) ||
     (isHydrohalide && 'N' in formula.atomCounts) ||
-    /^\(?NH4|·/.test(formula.formula)
+    IONIC_FORMULA_PATTERN.test(formula.formula)
   );
 }
 
@@ -59,7 +62,14 @@ export function inferState(
   if (stateByTemperature !== 'unknown') {
     return stateByTemperature;
   }
-  if ((crcInorganic?.densityGPerCm3 ?? Infinity) < MAX_GAS_DENSITY_G_PER_CM3) {
+  const boilingReadings = listReadings(record, 'boilingPointC');
+  const isGasInEverySource =
+    boilingReadings.length > 1 &&
+    boilingReadings.every(({ valueC }) => valueC <= ROOM_TEMPERATURE_C);
+  if (
+    isGasInEverySource ||
+    (crcInorganic?.densityGPerCm3 ?? Infinity) < MAX_GAS_DENSITY_G_PER_CM3
+  ) {
     return 'gas';
   }
   if (meltingPointC === null && isIonicSolid(record, formula, elements)) {
@@ -77,8 +87,8 @@ export function inferState(
   if (listReadings(record, 'meltingPointC').length > 0) {
     return 'unknown';
   }
-  const { solid, liquid } = thermodynamics?.phases ?? {};
-  if (solid && !liquid) {
+  const { solid, liquid, gas } = thermodynamics?.phases ?? {};
+  if (solid && !liquid && (isCondensed || !gas)) {
     return 'solid';
   }
   const hasLiquidEvidence =

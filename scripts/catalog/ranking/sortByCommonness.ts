@@ -17,7 +17,7 @@ export function scoreCommonness({ record, formula, names }: Draft): number {
     FAMILIAR_ELEMENTS.has(symbol),
   );
   // Inorganic substances are missing from the melting point and industrial tables.
-  const inorganicBonus = crcInorganic && !isOrganic(formula) ? 2 : 0;
+  const inorganicBonus = crcInorganic && !isOrganic(formula) && hasOnlyFamiliarElements ? 3 : 0;
   return (
     tableCount +
     Math.log(1 + (identity?.names.length ?? 0)) +
@@ -27,7 +27,7 @@ export function scoreCommonness({ record, formula, names }: Draft): number {
     Math.min(formula.molarMass, 500) / 150 +
     (hasOnlyFamiliarElements ? 1.5 : 0) +
     inorganicBonus +
-    (record.element ? 3 : 0)
+    (record.element?.hasStandardAtomicWeight ? 3 : 0)
   );
 }
 

@@ -1,0 +1,41 @@
+/**
+ * Conventional formulas that the nomenclature rules do not produce, by the source's name. Each is
+ * only a candidate: it must still have the handbook's molar mass where one is listed.
+ */
+export const WRITTEN_FORMULAS = new Map(
+  Object.entries({
+    'ammonium molybdate(vi) tetrahydrate': '(NH4)6Mo7O24·4H2O',
+    'basic copper(ii) sulfate': 'Cu3SO4(OH)4',
+    'basic lead(ii) carbonate': 'Pb3(CO3)2(OH)2',
+    'bismuth basic carbonate': '(BiO)2CO3',
+    borazine: 'B3N3H6',
+    'calcium fluorophosphate': 'Ca5(PO4)3F',
+    'chloroauric(iii) acid tetrahydrate': 'HAuCl4·4H2O',
+    'chlorosulfonic acid': 'HSO3Cl',
+    'cobalt(iii) hexammine chloride': '[Co(NH3)6]Cl3',
+    'cyanogen bromide': 'BrCN',
+    'cyanogen chloride': 'ClCN',
+    'cyanogen fluoride': 'FCN',
+    'cyanogen iodide': 'ICN',
+    'dihydrazine sulfate': '(N2H5)2SO4',
+    'fluorine nitrate': 'FNO3',
+    'fluorine perchlorate': 'FClO4',
+    'hydrazine nitrate': 'N2H5NO3',
+    'hydrazoic acid': 'HN3',
+    'hydroxylamine hydrobromide': 'NH2OH·HBr',
+    'hydroxylamine hydrochloride': 'NH2OH·HCl',
+    'hydroxylamine sulfate': '(NH3OH)2SO4',
+    'lithium orthosilicate': 'Li4SiO4',
+    'nickel subsulfide': 'Ni3S2',
+    nitramide: 'NH2NO2',
+    'phosphinic acid': 'H3PO2',
+    'potassium aluminium silicate': 'KAlSi3O8',
+    'sodium ammonium phosphate tetrahydrate': 'NaNH4HPO4·4H2O',
+    stibine: 'SbH3',
+    'sulfur bromide [ssbr2]': 'S2Br2',
+    'sulfur chloride [sscl2]': 'S2Cl2',
+    'trans-dichlorodiamminepalladium(ii)': '[Pd(NH3)2Cl2]',
+    'xenon tetroxide': 'XeO4',
+    'yttrium aluminium oxide': 'Y3Al5O12',
+  }),
+);
