@@ -4,6 +4,7 @@ import type { Element } from '../../../utils/catalog/types';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { useColors } from '../../theme';
+import { applyEmphasis, type Emphasis } from '../coloring/emphasis';
 import type { Cell } from '../coloring/types';
 import { getRowOffset } from '../tableLayout';
 import { fitLine, type CellStyles } from './createCellStyles';
@@ -11,7 +12,7 @@ import { fitLine, type CellStyles } from './createCellStyles';
 interface ElementCellProps {
   cell: Cell;
   cellStyles: CellStyles;
-  emphasis: 'normal' | 'highlighted' | 'dimmed';
+  emphasis: Emphasis;
   onSelect: (element: Element) => void;
 }
 
@@ -21,12 +22,9 @@ export const ElementCell = memo(function ElementCell({
   emphasis,
   onSelect,
 }: ElementCellProps): ReactElement {
-  const colors = useColors();
   const { element } = cell;
   const { pitch, box } = cellStyles;
-  // Dimming by opacity would take the text below 4.5:1 contrast.
-  const backgroundColor = emphasis === 'dimmed' ? colors.surface : cell.backgroundColor;
-  const color = emphasis === 'dimmed' ? colors.textSecondary : cell.textColor;
+  const { boxStyle, color } = applyEmphasis(cell, emphasis, useColors());
   const left = (element.gridCol - 1) * pitch.width;
   const top = getRowOffset(element.gridRow) * pitch.height;
 
@@ -46,11 +44,7 @@ export const ElementCell = memo(function ElementCell({
       label={`${element.name}, ${element.symbol}, ${element.atomicNumber}, ${cell.description}`}
       accessibilityHint={emphasis === 'highlighted' ? 'Highlighted' : undefined}
       onPress={() => onSelect(element)}
-      style={[
-        box,
-        { left, top, backgroundColor },
-        emphasis === 'highlighted' && { boxShadow: `inset 0 0 0 1px ${colors.text}` },
-      ]}
+      style={[box, { left, top }, boxStyle]}
     >
       {renderLine(cellStyles.name, element.name)}
       {renderLine(cellStyles.symbol, element.symbol)}

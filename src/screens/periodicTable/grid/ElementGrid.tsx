@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import type { Element } from '../../../utils/catalog/types';
+import { getEmphasis } from '../coloring/emphasis';
 import type { Cell } from '../coloring/types';
 import { createCellStyles } from './createCellStyles';
 import { ElementCell } from './ElementCell';
@@ -26,13 +27,6 @@ export const ElementGrid = memo(function ElementGrid({
     [cellWidth, cellHeight],
   );
 
-  function getEmphasis(element: Element): 'normal' | 'highlighted' | 'dimmed' {
-    if (highlightedElements === null) {
-      return 'normal';
-    }
-    return highlightedElements.includes(element) ? 'highlighted' : 'dimmed';
-  }
-
   return (
     <>
       {cells.map(cell => (
@@ -40,7 +34,7 @@ export const ElementGrid = memo(function ElementGrid({
           key={cell.element.atomicNumber}
           cell={cell}
           cellStyles={cellStyles}
-          emphasis={getEmphasis(cell.element)}
+          emphasis={getEmphasis(highlightedElements?.includes(cell.element))}
           onSelect={onSelect}
         />
       ))}

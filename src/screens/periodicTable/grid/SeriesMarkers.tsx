@@ -56,8 +56,8 @@ const useStyles = createThemedStyles(colors => ({
   marker: {
     justifyContent: 'center',
     borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.textSecondary,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
   rowLabel: { justifyContent: 'center' },
   text: { fontFamily: FONTS.medium, textAlign: 'center' },

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme';
+import { isLandscape } from '../tableLayout';
 
 const MAXIMUM_QUERY_LENGTH = 40;
 
@@ -21,6 +23,8 @@ export function SearchBar({
   onSubmit,
   onZoomIn,
 }: SearchBarProps): ReactElement {
+  const isInSidePanel = isLandscape(useSafeAreaFrame());
+
   function closeSearch(): void {
     Keyboard.dismiss();
     onQueryChange(null);
@@ -30,7 +34,7 @@ export function SearchBar({
     <View style={styles.bar}>
       <SearchField
         label="Find an element"
-        placeholder="Find an element"
+        placeholder={isInSidePanel ? 'Search' : 'Find an element'}
         value={query ?? ''}
         maxLength={MAXIMUM_QUERY_LENGTH}
         trailing={null}

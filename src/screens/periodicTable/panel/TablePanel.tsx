@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme';
 import type { Cell, Coloring } from '../coloring/types';
-import { LegendCard } from '../legend/LegendCard';
+import { Legend } from '../legend/Legend';
 import { ElementRow } from './ElementRow';
 import { SearchBar } from './SearchBar';
 import { SortOrderButton } from './SortOrderButton';
@@ -58,7 +58,7 @@ export function TablePanel(props: TablePanelProps): ReactElement {
           onZoomIn={props.onZoomIn}
         />
       </View>
-      {matches === null && <LegendCard {...{ legend, highlightedLabel, onHighlight }} />}
+      {matches === null && <Legend {...{ legend, highlightedLabel, onHighlight }} />}
       {matches === null && legend.kind === 'heat' && (
         <SortOrderButton isAscending={isAscending} onChange={setIsAscending} />
       )}
