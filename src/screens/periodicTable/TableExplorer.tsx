@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +43,9 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
   const tableZoom = useTableZoom(layout);
   const { camera, committedZoom } = tableZoom;
 
+  // The first frame has only the table; the panel mounts in a background render after it.
+  const isPanelMounted = useDeferredValue(true, false);
+
   const matches = useMemo(
     () => (query?.trim() ? searchElements(query, elements) : null),
     [query, elements],
@@ -82,7 +85,7 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
         <ZoomBar coloring={coloring} layout={layout} tableZoom={tableZoom} />
       ) : (
         <Animated.View style={[styles.panel, panelPosition, panelFade]}>
-          <TablePanel {...props} matches={matches} onZoomIn={tableZoom.zoomIn} />
+          {isPanelMounted && <TablePanel {...props} matches={matches} onZoomIn={tableZoom.zoomIn} />}
         </Animated.View>
       )}
     </View>

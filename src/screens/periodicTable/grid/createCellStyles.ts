@@ -34,7 +34,7 @@ export function createCellStyles(pitch: Size): CellStyles {
   function createLine(fontFamily: string, fontSize: number, centerFraction: number): TextStyle {
     const lineHeight = fontSize * 1.25;
     const top = height * centerFraction - lineHeight / 2;
-    return { ...styles.line, top, fontFamily, fontSize, lineHeight };
+    return { position: 'absolute', left: 0, right: 0, textAlign: 'center', top, fontFamily, fontSize, lineHeight };
   }
 
   function createSymbolLine(): TextStyle {
@@ -49,19 +49,24 @@ export function createCellStyles(pitch: Size): CellStyles {
 
   const captionSize = Math.max(8.5, size * 0.155);
   const numberCenter = (captionSize * 0.6 + size * 0.045) / height;
-  return {
-    pitch,
+  const { box, symbol, number, name, value } = StyleSheet.create({
     box: { position: 'absolute', width, height, borderRadius: size * 0.15 },
     symbol: createSymbolLine(),
-    number: hasNumber
-      ? {
-          ...createLine(FONTS.regular, captionSize, numberCenter),
-          left: size * 0.09,
-          textAlign: 'left',
-        }
-      : null,
-    name: hasName ? createLine(FONTS.medium, captionSize, 0.68) : null,
-    value: hasValue ? createLine(FONTS.regular, captionSize, hasName ? 0.85 : 0.83) : null,
+    number: {
+      ...createLine(FONTS.regular, captionSize, numberCenter),
+      left: size * 0.09,
+      textAlign: 'left',
+    },
+    name: createLine(FONTS.medium, captionSize, 0.68),
+    value: createLine(FONTS.regular, captionSize, hasName ? 0.85 : 0.83),
+  });
+  return {
+    pitch,
+    box,
+    symbol,
+    number: hasNumber ? number : null,
+    name: hasName ? name : null,
+    value: hasValue ? value : null,
   };
 }
 
@@ -71,6 +76,3 @@ export function fitLine(line: TextStyle, text: string, width: number): TextStyle
   return fittingSize < (line.fontSize ?? 0) ? { ...line, fontSize: fittingSize } : line;
 }
 
-const styles = StyleSheet.create({
-  line: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
-});
