@@ -1,9 +1,9 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalog } from '../../store/hooks';
-import { searchElements } from '../../utils/catalog/searchElements';
+import { searchElements } from '../../utils/catalog';
 import type { Element } from '../../utils/catalog/types';
 import { createThemedStyles, SPACING } from '../theme';
 import type { Coloring } from './coloring/types';
@@ -41,7 +41,7 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
     [width, height, frame],
   );
   const tableZoom = useTableZoom(layout);
-  const { camera, committedZoom } = tableZoom;
+  const { camera, committedZoom, isPanning } = tableZoom;
 
   // The first frame has only the table; the panel mounts in a background render after it.
   const isPanelMounted = useDeferredValue(true, false);
@@ -63,6 +63,16 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
     opacity: interpolate(camera.get().zoom, [1, MINIMUM_ZOOM], [1, 0], 'clamp'),
   }));
 
+  // The dragged cell stays under the pointer, so the end of a mouse drag also reports a press.
+  const selectCell = useCallback(
+    (element: Element) => {
+      if (!isPanning.get()) {
+        onSelect(element);
+      }
+    },
+    [isPanning, onSelect],
+  );
+
   function updateHeight({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden tab can report an empty layout.
     if (nativeEvent.layout.height > 0) {
@@ -78,14 +88,16 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
           cellWidth={layout.cellSize.width * committedZoom}
           cellHeight={layout.cellSize.height * committedZoom}
           highlightedElements={matches ?? highlightedEntry?.elements ?? null}
-          onSelect={onSelect}
+          onSelect={selectCell}
         />
       </TableViewport>
       {committedZoom > 1 ? (
         <ZoomBar coloring={coloring} layout={layout} tableZoom={tableZoom} />
       ) : (
         <Animated.View style={[styles.panel, panelPosition, panelFade]}>
-          {isPanelMounted && <TablePanel {...props} matches={matches} onZoomIn={tableZoom.zoomIn} />}
+          {isPanelMounted && (
+            <TablePanel {...props} matches={matches} onZoomIn={tableZoom.zoomIn} />
+          )}
         </Animated.View>
       )}
     </View>

@@ -1,4 +1,11 @@
 export {
+  ELEMENT_PROPERTIES,
+  rankElements,
+  type ElementProperty,
+  type ElementPropertyId,
+} from './elementProperties';
+export { searchElements } from './searchElements';
+export {
   findSubstanceById,
   findSubstanceByName,
   findSubstancesByFormula,

@@ -1,9 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  ELEMENT_PROPERTIES,
-  type ElementPropertyId,
-} from '../../../utils/catalog/elementProperties';
+import { ELEMENT_PROPERTIES, type ElementPropertyId } from '../../../utils/catalog';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Icon } from '../../components/Icon';

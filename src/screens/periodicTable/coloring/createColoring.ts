@@ -1,8 +1,4 @@
-import {
-  ELEMENT_PROPERTIES,
-  rankElements,
-  type ElementProperty,
-} from '../../../utils/catalog/elementProperties';
+import { ELEMENT_PROPERTIES, rankElements, type ElementProperty } from '../../../utils/catalog';
 import type { Element } from '../../../utils/catalog/types';
 import { CATEGORY_LABELS, formatAtomicMass } from '../../../utils/format/formatElement';
 import { MISSING_VALUE } from '../../../utils/format/formatNumber';

@@ -1,4 +1,4 @@
-import type { ElementPropertyId } from '../../../utils/catalog/elementProperties';
+import type { ElementPropertyId } from '../../../utils/catalog';
 import type { Element } from '../../../utils/catalog/types';
 import type { CellColors } from './heatColors';
 

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTemperatureUnit } from '../../../store/settingsSlice';
-import { ELEMENT_PROPERTIES } from '../../../utils/catalog/elementProperties';
+import { ELEMENT_PROPERTIES } from '../../../utils/catalog';
 import type { Element } from '../../../utils/catalog/types';
 import { formatDiscoveryYear, formatOxidationStates } from '../../../utils/format/formatElement';
 import { formatReferenceValue, MISSING_VALUE } from '../../../utils/format/formatNumber';
@@ -19,7 +19,7 @@ const KEY_PROPERTIES = [
   { ...ELEMENT_PROPERTIES.ionizationEnergy, name: 'First ionization' },
 ];
 
-function formatQuantity(value: number | null, unit: string): string {
+function formatWithUnit(value: number | null, unit: string): string {
   return value === null ? MISSING_VALUE : `${formatReferenceValue(value)} ${unit}`;
 }
 
@@ -63,7 +63,7 @@ export function SubstanceCard({ element }: { element: Element }): ReactElement {
     'State at 25 °C': stateAt25C === 'unknown' ? MISSING_VALUE : STATE_LABELS[stateAt25C],
     'Melting point': formatTemperature(meltingPointC, temperatureUnit) + meltingNote,
     'Boiling point': formatTemperature(boilingPointC, temperatureUnit) + boilingNote,
-    Density: formatQuantity(densityValue, DENSITY_UNIT_SYMBOLS[densityUnit]) + densityNote,
+    Density: formatWithUnit(densityValue, DENSITY_UNIT_SYMBOLS[densityUnit]) + densityNote,
   };
   return <DetailCard rows={rows} />;
 }
@@ -75,7 +75,7 @@ export function AtomCard({ element }: { element: Element }): ReactElement {
     ...(rareOxidationStates.length > 0 && {
       'Less common states': formatOxidationStates(rareOxidationStates),
     }),
-    'Covalent radius': formatQuantity(element.atomicRadiusPm, 'pm'),
+    'Covalent radius': formatWithUnit(element.atomicRadiusPm, 'pm'),
     'Standard atomic weight': formatReferenceValue(hasStandardAtomicWeight ? atomicMass : null),
     Discovered: formatDiscoveryYear(element.discoveryYear),
   };

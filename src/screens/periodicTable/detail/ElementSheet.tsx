@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../store/hooks';
 import type { Element } from '../../../utils/catalog/types';
@@ -18,6 +18,19 @@ interface ElementSheetProps {
   isVisible: boolean;
   onSelect: (element: Element) => void;
   onClose: () => void;
+}
+
+/** These start below the visible part of the sheet, so they mount after its first frame. */
+function LowerCards({ element }: { element: Element }): ReactElement {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? (
+    <>
+      <AtomCard element={element} />
+      <IsotopeCard element={element} />
+    </>
+  ) : (
+    <View style={styles.lowerCardsSpacer} />
+  );
 }
 
 export function ElementSheet({
@@ -75,13 +88,13 @@ export function ElementSheet({
       <KeyFigures element={element} />
       <ElectronCard element={element} />
       <SubstanceCard element={element} />
-      <AtomCard element={element} />
-      <IsotopeCard element={element} />
+      <LowerCards element={element} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  lowerCardsSpacer: { height: 280 },
   footer: { flexDirection: 'row', gap: SPACING.sm },
   substancesButton: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   compactButton: { minHeight: 0 },

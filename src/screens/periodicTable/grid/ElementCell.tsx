@@ -31,7 +31,10 @@ export const ElementCell = memo(function ElementCell({
   function renderLine(line: TextStyle | null, text: string): ReactElement | null {
     return (
       line && (
-        <AppText allowFontScaling={false} style={[fitLine(line, text, box.width), { color }]}>
+        <AppText
+          allowFontScaling={false}
+          style={[fitLine(line, text, cellStyles.width), { color }]}
+        >
           {text}
         </AppText>
       )

@@ -12,7 +12,7 @@ const SERIES = [
 
 /** Marks each series' position in group 3, and repeats its range in front of its row. */
 export const SeriesMarkers = memo(function SeriesMarkers({
-  cellStyles: { pitch, box, name: nameLine },
+  cellStyles: { pitch, width, box, name: nameLine },
 }: {
   cellStyles: CellStyles;
 }): ReactElement[] {
@@ -41,7 +41,7 @@ export const SeriesMarkers = memo(function SeriesMarkers({
         style={[
           box,
           styles.rowLabel,
-          { width: pitch.width + box.width, top: getRowOffset(gridRow) * pitch.height },
+          { width: pitch.width + width, top: getRowOffset(gridRow) * pitch.height },
         ]}
       >
         <AppText color="textSecondary" allowFontScaling={false} style={textStyle}>

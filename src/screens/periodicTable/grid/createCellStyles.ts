@@ -12,7 +12,9 @@ const CHARACTER_WIDTH = 0.56;
 export interface CellStyles {
   /** The distance between neighboring cells. */
   pitch: Size;
-  box: ViewStyle & Size;
+  /** The width of a cell without its gap. */
+  width: number;
+  box: ViewStyle;
   symbol: TextStyle;
   /** Each of these is null when the cell is too small for it. */
   number: TextStyle | null;
@@ -34,7 +36,16 @@ export function createCellStyles(pitch: Size): CellStyles {
   function createLine(fontFamily: string, fontSize: number, centerFraction: number): TextStyle {
     const lineHeight = fontSize * 1.25;
     const top = height * centerFraction - lineHeight / 2;
-    return { position: 'absolute', left: 0, right: 0, textAlign: 'center', top, fontFamily, fontSize, lineHeight };
+    return {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      textAlign: 'center',
+      top,
+      fontFamily,
+      fontSize,
+      lineHeight,
+    };
   }
 
   function createSymbolLine(): TextStyle {
@@ -62,6 +73,7 @@ export function createCellStyles(pitch: Size): CellStyles {
   });
   return {
     pitch,
+    width,
     box,
     symbol,
     number: hasNumber ? number : null,
@@ -75,4 +87,3 @@ export function fitLine(line: TextStyle, text: string, width: number): TextStyle
   const fittingSize = width / (text.length * CHARACTER_WIDTH);
   return fittingSize < (line.fontSize ?? 0) ? { ...line, fontSize: fittingSize } : line;
 }
-

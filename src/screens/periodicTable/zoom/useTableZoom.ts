@@ -24,6 +24,11 @@ const MINIMUM_BUTTON_ZOOM = 1.8;
 const MAXIMUM_CELL_SIZE = 130;
 const TIMING = { duration: 220 };
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Camera {
   /** 1 for the fitted table. */
   zoom: number;
@@ -37,6 +42,8 @@ export interface TableZoom {
   camera: DerivedValue<Camera>;
   /** The zoom at which React lays the cells out. It changes once, when a gesture ends. */
   committedZoom: number;
+  /** Stays true until the events that end a pan have been handled. */
+  isPanning: DerivedValue<boolean>;
   gesture: ReturnType<typeof useSimultaneousGestures>;
   zoomIn: () => void;
   zoomToFit: () => void;
@@ -49,8 +56,9 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
   const zoom = useSharedValue(1);
   const scrollX = useSharedValue(0);
   const scrollY = useSharedValue(0);
+  const isPanning = useSharedValue(false);
   /** The point of the fitted table that stays between the fingers. Null once one finger pans. */
-  const pinchAnchor = useSharedValue<{ x: number; y: number } | null>(null);
+  const pinchAnchor = useSharedValue<Point | null>(null);
 
   const fittedCellSize = Math.min(cellSize.width, cellSize.height);
   const buttonZoom = Math.max(MINIMUM_BUTTON_ZOOM, DETAILED_CELL_SIZE / fittedCellSize);
@@ -85,10 +93,23 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
     scrollY.set(fractionY * tableSize.height * zoom.get() - viewportSize.height / 2);
   }
 
+  function toFittedPoint(viewportX: number, viewportY: number): Point {
+    'worklet';
+    const current = camera.get();
+    return {
+      x: (current.scrollX + viewportX) / current.zoom,
+      y: (current.scrollY + viewportY) / current.zoom,
+    };
+  }
+
   const pinch = usePinchGesture({
-    onActivate: () => {
+    // The fingers have already moved when the pinch activates, so the anchor is set as they land.
+    onTouchesDown: ({ allTouches }) => {
       'worklet';
-      pinchAnchor.set(null);
+      if (allTouches.length === 2) {
+        const [first, second] = allTouches;
+        pinchAnchor.set(toFittedPoint((first.x + second.x) / 2, (first.y + second.y) / 2));
+      }
     },
     onUpdate: ({ focalX, focalY, scaleChange, numberOfPointers }) => {
       'worklet';
@@ -96,13 +117,8 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
       if (numberOfPointers < 2) {
         return;
       }
-      const current = camera.get();
-      const anchor = pinchAnchor.get() ?? {
-        x: (current.scrollX + focalX) / current.zoom,
-        y: (current.scrollY + focalY) / current.zoom,
-      };
+      const anchor = pinchAnchor.get() ?? toFittedPoint(focalX, focalY);
       const nextZoom = clamp(zoom.get() * scaleChange, 1, maximumZoom);
-      pinchAnchor.set(anchor);
       zoom.set(nextZoom);
       scrollX.set(anchor.x * nextZoom - focalX);
       scrollY.set(anchor.y * nextZoom - focalY);
@@ -128,6 +144,10 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
       cancelAnimation(scrollX);
       cancelAnimation(scrollY);
     },
+    onActivate: () => {
+      'worklet';
+      isPanning.set(true);
+    },
     onUpdate: event => {
       'worklet';
       if (event.numberOfPointers > 1) {
@@ -141,6 +161,7 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
     },
     onDeactivate: event => {
       'worklet';
+      setTimeout(() => isPanning.set(false));
       // Fingers that lift from a pinch report a velocity that the user did not intend as a fling.
       if (pinchAnchor.get() !== null) {
         return;
@@ -153,5 +174,5 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
   });
 
   const gesture = useSimultaneousGestures(pinch, pan);
-  return { camera, committedZoom, gesture, zoomIn, zoomToFit, centerOn };
+  return { camera, committedZoom, isPanning, gesture, zoomIn, zoomToFit, centerOn };
 }
