@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal, StyleSheet } from 'react-native';
 import { loadCatalog } from '../../src/api/catalog/loadCatalog';
-import { advanceTime, fillField, openTab, pressButton, pressRadio, renderApp } from '../renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+  selectOption,
+} from '../renderApp';
 
 const SHEET_ANIMATION_DURATION_MS = 1000;
 
@@ -209,6 +217,15 @@ describe('the element sheet', () => {
       expect(sheet.queryByText(/undefined|null|NaN|^−?0(\.0+)? \S/)).toBeNull();
       await pressNode(nextButton);
     }
+  });
+
+  test('shows temperatures in the unit chosen in Settings', async () => {
+    await pressButton('Settings');
+    await selectOption('Temperature unit', 'K');
+    await pressButton('Back');
+    await openElement('Mercury');
+
+    expect(screen.getByLabelText('Melting point: 234.32 K')).toBeOnTheScreen();
   });
 
   test('moves to the previous element', async () => {
