@@ -11,7 +11,8 @@ interface FavoriteRowProps {
   favorite: Favorite;
   /** Whether this is the one row that may be open. */
   isSwiped: boolean;
-  onSwipe: (id: string) => void;
+  onSwipeStart: (id: string) => void;
+  onSwipeEnd: (id: string) => void;
   onLongPress: (favorite: Favorite) => void;
   onAction: FavoriteActionHandler;
 }
@@ -19,7 +20,8 @@ interface FavoriteRowProps {
 export const FavoriteRow = memo(function FavoriteRow({
   favorite,
   isSwiped,
-  onSwipe,
+  onSwipeStart,
+  onSwipeEnd,
   onLongPress,
   onAction,
 }: FavoriteRowProps): ReactElement {
@@ -40,7 +42,8 @@ export const FavoriteRow = memo(function FavoriteRow({
         overshootRight={false}
         rightThreshold={SPACING.xxl}
         childrenContainerStyle={styles.margins}
-        onSwipeableOpenStartDrag={() => onSwipe(favorite.id)}
+        onSwipeableOpenStartDrag={() => onSwipeStart(favorite.id)}
+        onSwipeableClose={() => onSwipeEnd(favorite.id)}
         renderRightActions={progress => (
           <SwipeActions
             progress={progress}

@@ -34,6 +34,11 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
     [favorites, deferredQuery],
   );
 
+  const endSwipe = useCallback(
+    (id: string) => setSwipedId(currentId => (currentId === id ? null : currentId)),
+    [],
+  );
+
   const runAction = useCallback<FavoriteActionHandler>(
     (action, favorite) => {
       setSwipedId(null);
@@ -68,7 +73,8 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
           <FavoriteRow
             favorite={item}
             isSwiped={item.id === swipedId}
-            onSwipe={setSwipedId}
+            onSwipeStart={setSwipedId}
+            onSwipeEnd={endSwipe}
             onLongPress={setMenuFavorite}
             onAction={runAction}
           />
