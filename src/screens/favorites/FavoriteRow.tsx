@@ -26,14 +26,25 @@ export const FavoriteRow = memo(function FavoriteRow({
   onAction,
 }: FavoriteRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isOpenRef = useRef(false);
 
   // FlashList reuses this row for other entries, which must not inherit an open swipe.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [favorite.id]);
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+    isOpenRef.current = false;
+  }, [favorite.id]);
 
   useEffect(() => {
     const swipeable = swipeableRef.current;
     return isSwiped ? () => swipeable?.close() : undefined;
   }, [isSwiped]);
+
+  // The release that opens a row, or the tap that closes it, must not also open the equation.
+  const runCardAction: FavoriteActionHandler = action => {
+    if (!isOpenRef.current) {
+      onAction(action, favorite);
+    }
+  };
 
   return (
     <View style={styles.row}>
@@ -43,7 +54,13 @@ export const FavoriteRow = memo(function FavoriteRow({
         rightThreshold={SPACING.xxl}
         childrenContainerStyle={styles.margins}
         onSwipeableOpenStartDrag={() => onSwipeStart(favorite.id)}
-        onSwipeableClose={() => onSwipeEnd(favorite.id)}
+        onSwipeableWillOpen={() => {
+          isOpenRef.current = true;
+        }}
+        onSwipeableClose={() => {
+          isOpenRef.current = false;
+          onSwipeEnd(favorite.id);
+        }}
         renderRightActions={progress => (
           <SwipeActions
             progress={progress}
@@ -52,7 +69,7 @@ export const FavoriteRow = memo(function FavoriteRow({
           />
         )}
       >
-        <FavoriteCard favorite={favorite} onLongPress={onLongPress} onAction={onAction} />
+        <FavoriteCard favorite={favorite} onLongPress={onLongPress} onAction={runCardAction} />
       </Swipeable>
     </View>
   );
