@@ -7,20 +7,24 @@ export const DATA_CREDITS: Credit[] = [
   {
     name: 'CRC Handbook of Chemistry and Physics',
     description:
-      'Melting points, boiling points, densities and thermochemistry. Handbook figures, as redistributed by chemicals.',
+      'Melting points, boiling points, densities and thermochemistry. Handbook figures, as redistributed by the chemicals package.',
   },
   {
     name: 'PubChem',
     description:
-      'Names and formulas of substances, and the elements’ electronegativities and physical properties.',
+      'Structures, names and synonyms, and the elements’ electronegativities and densities.',
   },
   { name: 'Open Notebook Science', description: 'Melting points. CC0.' },
   { name: 'Wikidata', description: 'Melting and boiling points. CC0.' },
-  { name: 'chemicals', description: 'Distributes the substance tables above. MIT License.' },
+  {
+    name: 'chemicals',
+    description:
+      'By Caleb Bell and contributors. Distributes the substance tables above. MIT License.',
+  },
   {
     name: 'mendeleev',
     description:
-      'Atomic masses, electron configurations, affinities, ionization energies, radii, oxidation states and isotopes. MIT License.',
+      'The elements’ IUPAC atomic weights, melting and boiling points, isotopes and other properties. MIT License.',
   },
   { name: 'periodic-table-data', description: 'Distributes PubChem’s element table. MIT License.' },
 ];
