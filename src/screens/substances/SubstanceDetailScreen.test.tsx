@@ -37,6 +37,18 @@ test('lists synonyms, the CAS number and the sources', async () => {
   expect(screen.getByLabelText('Density: CRC Handbook')).toBeVisible();
 });
 
+test('marks a substance that sublimes', async () => {
+  await openDetail('Carbon dioxide');
+
+  expect(screen.getByLabelText(/^Boiling point: .*, sublimes$/)).toBeVisible();
+});
+
+test('marks a substance that decomposes', async () => {
+  await openDetail('Sucrose');
+
+  expect(screen.getByLabelText(/^Melting point: .*, decomposes$/)).toBeVisible();
+});
+
 test('labels the density of a gas as an ideal-gas value', async () => {
   await openDetail('Methane');
 
