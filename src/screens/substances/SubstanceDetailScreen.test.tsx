@@ -64,7 +64,7 @@ test('copies a negative value with an ASCII minus', async () => {
 });
 
 test('an unlisted formula has a molar mass, a composition and dashes for the rest', async () => {
-  await openDetail('SO4^2-', 'Molar mass of SO4^2-');
+  await openDetail('SO4^2-', /^Molar mass of SO4/);
 
   expect(screen.getByLabelText('Molar mass: 96.06 g/mol')).toBeVisible();
   expect(screen.getByLabelText('Sulfur: 33.38 %')).toBeVisible();

@@ -16,7 +16,6 @@ export function SubstancesScreen(): ReactElement {
         browseHeader={
           <LinkCard
             label="Formula from composition"
-            description="Empirical and molecular formulas"
             icon="chart-donut"
             onPress={() => navigation.navigate('Composition')}
           />

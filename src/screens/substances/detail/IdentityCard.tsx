@@ -5,6 +5,7 @@ import { selectTemperatureUnit } from '../../../store/settingsSlice';
 import { ROOM_TEMPERATURE_C } from '../../../utils/catalog/getPhaseRanges';
 import type { PhysicalState, Substance } from '../../../utils/catalog/types';
 import type { ParsedFormula } from '../../../utils/chemistry/types';
+import { addBreakOpportunities } from '../../../utils/format/addBreakOpportunities';
 import { MISSING_VALUE } from '../../../utils/format/formatNumber';
 import { formatTemperature } from '../../../utils/format/formatTemperature';
 import { STATE_LABELS } from '../../../utils/format/physicalLabels';
@@ -62,33 +63,32 @@ export function IdentityCard(props: IdentityCardProps): ReactElement {
   return (
     <Card variant="result" style={styles.card}>
       {substance && (
-        <View style={styles.titleRow}>
-          <AppText
-            role="heading"
-            variant={substance.name.length > MAX_TITLE_LENGTH ? 'value' : 'title'}
-            color="resultText"
-            selectable
-            style={styles.shrinking}
-          >
-            {substance.name}
-          </AppText>
-          <StateBadge state={substance.stateAt25C} />
-        </View>
+        <AppText
+          role="heading"
+          aria-label={substance.name}
+          variant={substance.name.length > MAX_TITLE_LENGTH ? 'value' : 'title'}
+          color="resultText"
+        >
+          {addBreakOpportunities(substance.name)}
+        </AppText>
       )}
-      <View style={styles.formulaRow}>
-        <FormulaText
-          formula={formula.formula}
-          variant={substance ? 'value' : 'result'}
-          color="resultAccent"
-          style={styles.shrinking}
-        />
-        <IconButton
-          label="Copy formula"
-          icon="content-copy"
-          iconSize={18}
-          color="resultSecondary"
-          onPress={() => copyText(formula.formula)}
-        />
+      <View style={styles.formulaAndState}>
+        <View style={styles.formulaRow}>
+          <FormulaText
+            formula={formula.formula}
+            variant={substance ? 'value' : 'result'}
+            color="resultAccent"
+            style={styles.shrinking}
+          />
+          <IconButton
+            label="Copy formula"
+            icon="content-copy"
+            iconSize={18}
+            color="resultSecondary"
+            onPress={() => copyText(formula.formula)}
+          />
+        </View>
+        {substance && <StateBadge state={substance.stateAt25C} />}
       </View>
       <AppText variant="caption" color="resultSecondary">
         {getCaption(props)}
@@ -99,20 +99,20 @@ export function IdentityCard(props: IdentityCardProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   card: { gap: 0 },
-  titleRow: {
+  formulaAndState: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
   },
-  formulaRow: { flexDirection: 'row', alignItems: 'center' },
+  formulaRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   shrinking: { flexShrink: 1, minWidth: 0 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     maxWidth: '100%',
+    marginVertical: SPACING.sm,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,

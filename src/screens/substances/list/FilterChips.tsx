@@ -42,5 +42,5 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

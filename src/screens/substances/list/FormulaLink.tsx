@@ -17,7 +17,7 @@ export function FormulaLink({ formula }: { formula: ParsedFormula }): ReactEleme
       label={label}
       title={typesetFormula(label)}
       description={`${formatSignificant(formula.molarMass, sigFigs)} g/mol · see its composition`}
-      icon="scale"
+      icon="calculator-variant-outline"
       onPress={() => openDetail({ formula: formula.formula })}
     />
   );

@@ -9,7 +9,7 @@ interface LinkCardProps {
   label: string;
   /** The visible text, when it differs from label. */
   title?: string;
-  description: string;
+  description?: string;
   icon: IconName;
   onPress: () => void;
 }
@@ -23,15 +23,21 @@ export function LinkCard({
 }: LinkCardProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} accessibilityHint={description} onPress={onPress} style={styles.card}>
+    <Touchable
+      label={description ? `${label}: ${description}` : label}
+      onPress={onPress}
+      style={styles.card}
+    >
       <View style={styles.icon}>
-        <Icon name={icon} color="accent" size={26} />
+        <Icon name={icon} color="accent" size={24} />
       </View>
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {description}
-        </AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
       </View>
       <Icon name="chevron-right" color="accent" />
     </Touchable>
@@ -47,6 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.card,
     backgroundColor: colors.accentSurface,
   },
-  icon: { width: 40, alignItems: 'center' },
+  icon: { width: 38, alignItems: 'center' },
   texts: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectSigFigs } from '../../../store/settingsSlice';
 import { findMatchedAlias, splitAtMatches } from '../../../utils/catalog/search/explainMatch';
 import type { Substance } from '../../../utils/catalog/types';
+import { addBreakOpportunities } from '../../../utils/format/addBreakOpportunities';
 import { formatSignificant } from '../../../utils/format/formatNumber';
 import { STATE_LABELS } from '../../../utils/format/physicalLabels';
 import { typesetFormula } from '../../../utils/format/typesetFormula';
@@ -36,10 +37,10 @@ function highlightMatches(text: string, query: string, variant: TextVariant): Re
   return splitAtMatches(text, query).map((segment, index) =>
     segment.isMatch ? (
       <AppText key={index} variant={variant} color="accent">
-        {segment.text}
+        {addBreakOpportunities(segment.text)}
       </AppText>
     ) : (
-      segment.text
+      addBreakOpportunities(segment.text)
     ),
   );
 }
@@ -62,7 +63,7 @@ export function SubstanceRow({
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
       {!isFirst && <View style={styles.divider} />}
       <Touchable
-        label={`${name}, ${formula}, ${molarMass} g/mol`}
+        label={[name, formula, alias, `${molarMass} g/mol`].filter(Boolean).join(', ')}
         accessibilityHint={stateAt25C === 'unknown' ? undefined : STATE_LABELS[stateAt25C]}
         onPress={onPress}
         style={styles.row}
