@@ -37,8 +37,8 @@ function fitsOxidationStates(ion: Formula, getStates: (element: Element) => numb
 function chooseByConvention(asCount: Formula, asCharge: Formula): Formula | null {
   const [, unit, digits] = /(\D?)(\d*)\^.$/.exec(asCount.formula) ?? ['', '', ''];
   const { C: carbonCount = 0, H: hydrogenCount = 0 } = asCount.atomCounts;
-  if (digits === '1' || /^\([^()]+\)\d\^/.test(asCount.formula)) {
-    return asCharge; // Na1+, (SO4)2-
+  if (/^\([^()]+\)\d\^/.test(asCount.formula)) {
+    return asCharge; // (SO4)2-
   }
   if (digits.length === 1) {
     const hasMetal = asCount.atoms.some(({ type }) => isMetal(type.element));

@@ -22,7 +22,8 @@ export function rejectAmbiguousPeriod(
   }
   for (const match of formula.matchAll(DECIMAL_BETWEEN_FORMULAS)) {
     const [matchedText, left, digits, right] = match;
-    if (isKnownCompound(left, catalog) && isKnownCompound(right, catalog)) {
+    // Ammines are written like hydrates, often on a salt that does not exist alone: CoCl3.6NH3.
+    if (right === 'NH3' || (isKnownCompound(left, catalog) && isKnownCompound(right, catalog))) {
       // Brackets around the decimal count say that it is one: Al2(O3.2)SiO2.
       const readings = [`${left}·${digits}`, left.replace(LAST_UNIT, `($&.${digits})`)].map(
         reading =>

@@ -11,7 +11,7 @@ const EXPLICIT_CHARGE = new RegExp(
     String.raw`\^ *${CHARGE}`, // Fe^3+
     String.raw`([+-][1-9]|\+{2,}|-{2,})`, // Fe+3, Fe+++
     String.raw` ([1-9]?[+-])`, // SO4 2-
-    String.raw`(?<=\D)([+-])`, // Na+
+    String.raw`(?<=[^\d./])(1?[+-])`, // Na+, Na1+
     String.raw`(?<=^\[.*\])([1-9][+-])`, // [Cu(NH3)4]2+
   ].join('|')})$`,
 );

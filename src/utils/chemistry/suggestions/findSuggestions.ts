@@ -52,7 +52,7 @@ export function findSuggestions(text: string, analysis: Analysis, catalog: Catal
   const suggestions =
     analysis instanceof NotationError
       ? suggestCorrections(
-          getCorrectedTexts(text, analysis),
+          getCorrectedTexts(text, analysis, catalog),
           hasDefiniteCorrections(analysis),
           catalog,
         )

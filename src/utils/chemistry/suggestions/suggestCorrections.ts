@@ -1,7 +1,8 @@
+import { suggestQueries } from '../../catalog/search/suggestQueries';
 import type { Catalog } from '../../catalog/types';
 import { analyzeEquation } from '../balancing/analyzeEquation';
 import { getErrorKind, type Suggestion } from '../equationError';
-import { applyEdit, NotationError } from '../parsing/NotationError';
+import { applyEdit, createEdits, NotationError, type TextEdit } from '../parsing/NotationError';
 import { applyRecasing } from '../parsing/repairTerms';
 import { findRespellings } from './findRespellings';
 
@@ -14,12 +15,23 @@ export function hasDefiniteCorrections({ errorCause }: NotationError): boolean {
   return ['ambiguous', 'zero_for_oxygen'].includes(getErrorKind(errorCause));
 }
 
-export function getCorrectedTexts(text: string, error: NotationError): string[] {
+function findNameCorrections(
+  text: string,
+  { errorCause, range }: NotationError,
+  catalog: Catalog,
+): TextEdit[] {
+  return errorCause === 'unknown_name' && range
+    ? createEdits(range, suggestQueries(text.slice(range.start, range.end), catalog))
+    : [];
+}
+
+export function getCorrectedTexts(text: string, error: NotationError, catalog: Catalog): string[] {
   if (error.errorCause === 'ambiguous_state') {
     // Whoever capitalizes one state label capitalizes them all.
     return ['(s)', 'S'].map(replacement => text.replace(/\( *S\.? *\)/g, replacement));
   }
-  const editedTexts = error.corrections.map(edit => applyEdit(text, edit));
+  const edits = [...error.corrections, ...findNameCorrections(text, error, catalog)];
+  const editedTexts = edits.map(edit => applyEdit(text, edit));
   return hasDefiniteCorrections(error) ? editedTexts : [...findRespellings(text), ...editedTexts];
 }
 
@@ -43,7 +55,7 @@ export function suggestCorrections(
     const analysis = analyzeEquation(text, catalog);
     if (analysis instanceof NotationError) {
       const index = hasDefiniteCorrections(analysis) ? 0 : pendingTexts.length;
-      pendingTexts.splice(index, 0, ...getCorrectedTexts(text, analysis));
+      pendingTexts.splice(index, 0, ...getCorrectedTexts(text, analysis, catalog));
     } else {
       const tidyText = applyRecasing(text, analysis.terms).replace(/ +/g, ' ').trim();
       (analysis.coefficients ? balancedTexts : unbalancedTexts).push(tidyText);

@@ -1,0 +1,78 @@
+import { loadCatalog } from '../../../api/catalog/loadCatalog';
+import { getBalanceError, getSuggestedTexts } from '../../../../test/equationHelpers';
+import { suggestRereading } from './suggestRereading';
+
+test.each([
+  ['c6h1206 + 02 = c02 + h20', 'C6H12O6 + O2 = CO2 + H2O'],
+  ['H+ + 20H- -> H2O', 'H+ + 2OH- -> H2O'],
+  ['Zn + HCI -> ZnCl2 + H2', 'Zn + HCl -> ZnCl2 + H2'],
+  ['Co2 + H2O -> H2CO3', 'CO2 + H2O -> H2CO3'],
+  ['Ca(OH2 + HCl -> CaCl2 + H2O', 'Ca(OH)2 + HCl -> CaCl2 + H2O'],
+  ['H2 O2 -> H2O', 'H2 + O2 -> H2O'],
+  ['H 2 + O 2 → H 2 O', 'H2 + O2 → H2O'],
+  ['H_2 + O_{2} -> H_2O', 'H2 + O2 -> H2O'],
+  ['Na + + Cl - -> NaCl', 'Na+ + Cl- -> NaCl'],
+  ['CuSO4-5H2O -> CuSO4 + H2O', 'CuSO4·5H2O -> CuSO4 + H2O'],
+  ['hydrogen and oxygen gives water', 'hydrogen + oxygen → water'],
+  ['hydrogen + oxygen -> watter', 'hydrogen + oxygen -> water'],
+  ['CaCO3 --heat--> CaO + CO2', 'CaCO3 → CaO + CO2'],
+  ['H2 + O2 -> H2O ΔH = -286 kJ', 'H2 + O2 -> H2O'],
+  ['Fe(III) + e- -> Fe(II)', 'Fe^3+ + e- -> Fe^2+'],
+])('corrects %s', (inputText, suggestedText) => {
+  expect(getSuggestedTexts(inputText)).toEqual([suggestedText]);
+});
+
+test('completes an ionic skeleton in acidic and in basic solution', () => {
+  expect(getBalanceError('MnO4^- + Fe^2+ -> Mn^2+ + Fe^3+').suggestions).toEqual([
+    { kind: 'acidic_completion', inputText: 'MnO4^- + Fe^2+ + H^+ → Mn^2+ + Fe^3+ + H2O' },
+    { kind: 'basic_completion', inputText: 'MnO4^- + Fe^2+ + H2O → Mn^2+ + Fe^3+ + OH^-' },
+  ]);
+});
+
+test('completes a half-reaction with electrons', () => {
+  expect(getSuggestedTexts('NO3^- + H^+ -> NO')).toEqual(['NO3^- + H^+ + e^- → NO + H2O']);
+});
+
+test('labels the added species when the skeleton has states', () => {
+  expect(getSuggestedTexts('CH4(g) + O2(g) -> CO2(g)')).toEqual([
+    'CH4(g) + O2(g) → CO2(g) + H2O(l)',
+  ]);
+});
+
+test('removes a species whose coefficient is zero', () => {
+  expect(getBalanceError('KClO3 + N2 -> KCl + O2').suggestions).toEqual([
+    { kind: 'species_removed', inputText: 'KClO3 → KCl + O2' },
+  ]);
+});
+
+test('moves a species whose coefficient is negative', () => {
+  expect(getBalanceError('Cu^2+ -> Cu + e^-').suggestions).toEqual([
+    { kind: 'species_moved', inputText: 'Cu^2+ + e^- → Cu' },
+  ]);
+});
+
+test('offers the separate reactions, then the smallest balance of all species', () => {
+  expect(getBalanceError('S + O2 -> SO2 + SO3').suggestions).toEqual([
+    { kind: 'separate_reaction', inputText: 'S + O2 → SO2' },
+    { kind: 'separate_reaction', inputText: 'S + O2 → SO3' },
+    { kind: 'smallest_balance', inputText: '3S + 4O2 → SO2 + 2SO3' },
+  ]);
+});
+
+test('offers the net reaction without a species that is on both sides', () => {
+  expect(getSuggestedTexts('H2O2 + MnO2 -> H2O + O2 + MnO2')[0]).toBe('H2O2 → H2O + O2');
+});
+
+test.each([
+  ['CU + O2 -> CUO', 'Cu + O2 -> CuO'],
+  ['H2 + CI2 -> HCI', 'H2 + Cl2 -> HCl'],
+])('offers the usual spelling of %s, which balances as typed', (inputText, suggestedText) => {
+  expect(suggestRereading(inputText, loadCatalog()).inputText).toBe(suggestedText);
+});
+
+test.each(['CO + Cl2 -> COCl2', 'BaCO3 + TiO2 + ZrO2 -> BaTi0.9Zr0.1O3 + CO2'])(
+  'offers no other spelling of %s',
+  inputText => {
+    expect(suggestRereading(inputText, loadCatalog())).toBeNull();
+  },
+);
