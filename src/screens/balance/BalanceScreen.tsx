@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { selectBalanceResult } from '../../store/equationSelectors';
-import { selectSubmittedText } from '../../store/equationSlice';
+import { selectDraftText, selectSubmittedText } from '../../store/equationSlice';
 import { submitDraft, submitEquation } from '../../store/equationThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../components/Button';
@@ -19,6 +19,7 @@ export function BalanceScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const result = useAppSelector(selectBalanceResult);
   const submittedText = useAppSelector(selectSubmittedText) ?? '';
+  const isDraftBlank = useAppSelector(state => selectDraftText(state).trim() === '');
   const fieldRef = useRef<EquationFieldHandle>(null);
   const scrollRef = useRef<ScrollView>(null);
   // Not the field's focus, which a helper key takes for a moment when pressed with a pointer.
@@ -80,7 +81,7 @@ export function BalanceScreen(): ReactElement {
         <BalanceResult inputText={submittedText} result={result} onSelect={balanceText} />
       )}
       {!result?.ok && <RecentEquations onOpen={stopEditing} />}
-      {submittedText === '' && <Examples onSelect={balanceText} />}
+      {isDraftBlank && <Examples onSelect={balanceText} />}
     </Screen>
   );
 }

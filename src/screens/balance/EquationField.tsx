@@ -51,7 +51,7 @@ export function EquationField({
     <TextField
       ref={inputRef}
       label="Equation"
-      placeholder="Fe + O2 -> Fe2O3"
+      placeholder="e.g. Fe + O2 -> Fe2O3"
       value={draftText}
       selection={
         pendingEdit?.text === draftText

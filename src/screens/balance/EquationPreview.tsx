@@ -1,7 +1,8 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectDraftText } from '../../store/equationSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useCatalog } from '../../store/hooks';
+import { previewEquation } from '../../utils/chemistry';
 import { AppText } from '../components/AppText';
 import { SPACING } from '../theme';
 import { TypesetEquation } from './TypesetEquation';
@@ -10,6 +11,8 @@ import { TypesetEquation } from './TypesetEquation';
 export function EquationPreview(): ReactElement {
   // A keystroke reaches the field first, even when reading it has to load the substances.
   const draftText = useDeferredValue(useAppSelector(selectDraftText));
+  const catalog = useCatalog();
+  const terms = useMemo(() => previewEquation(draftText, catalog), [draftText, catalog]);
 
   return (
     <View style={styles.preview}>
@@ -18,7 +21,7 @@ export function EquationPreview(): ReactElement {
           Type formulas or names, with {'->'} or = as the arrow.
         </AppText>
       ) : (
-        <TypesetEquation inputText={draftText} variant="field" numberOfLines={4} />
+        <TypesetEquation terms={terms} variant="field" />
       )}
     </View>
   );

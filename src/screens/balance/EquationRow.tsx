@@ -1,43 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { CONTROL_HEIGHT, SPACING } from '../theme';
-import { TypesetEquation } from './TypesetEquation';
 
 interface EquationRowProps {
   caption: string;
-  inputText: string;
-  /** False shows inputText the way it would be typed. */
-  isTypeset: boolean;
-  onSelect: (inputText: string) => void;
+  /** The words that children show. */
+  spokenText: string;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
-/** An example or a suggestion, which is balanced when tapped. */
+/** An example or a suggestion, which goes into the field when tapped. */
 export function EquationRow({
   caption,
-  inputText,
-  isTypeset,
-  onSelect,
+  spokenText,
+  onPress,
   style,
+  children,
 }: EquationRowProps): ReactElement {
   return (
-    <Touchable
-      label={`${caption}: ${inputText}`}
-      onPress={() => onSelect(inputText)}
-      style={[styles.row, style]}
-    >
+    <Touchable label={`${caption}: ${spokenText}`} onPress={onPress} style={[styles.row, style]}>
       <View style={styles.texts}>
         <AppText variant="caption" color="textSecondary">
           {caption}
         </AppText>
-        {isTypeset ? (
-          <TypesetEquation inputText={inputText} />
-        ) : (
-          <AppText variant="bodyMedium">{inputText}</AppText>
-        )}
+        {children}
       </View>
       <Icon name="arrow-top-left" size={18} color="accent" />
     </Touchable>

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { SectionTitle } from '../components/SectionTitle';
@@ -20,10 +21,16 @@ export function Examples({ onSelect }: { onSelect: (inputText: string) => void }
     <>
       <SectionTitle title="Try an example" />
       <Card style={styles.card}>
-        {EXAMPLES.map((example, index) => (
-          <Fragment key={example.caption}>
+        {EXAMPLES.map(({ caption, inputText }, index) => (
+          <Fragment key={caption}>
             {index > 0 && <Divider />}
-            <EquationRow {...example} isTypeset={false} onSelect={onSelect} />
+            <EquationRow
+              caption={caption}
+              spokenText={inputText}
+              onPress={() => onSelect(inputText)}
+            >
+              <AppText variant="bodyMedium">{inputText}</AppText>
+            </EquationRow>
           </Fragment>
         ))}
       </Card>

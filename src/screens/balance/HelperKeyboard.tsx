@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Touchable } from '../components/Touchable';
@@ -46,9 +47,17 @@ interface HelperKeyboardProps {
 export function HelperKeyboard({ onInsert, onBalance }: HelperKeyboardProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
+  const { left, right } = useSafeAreaInsets();
+  // The bar reaches the screen's edges, while its keys stay clear of the notch.
+  const edgeStyle = {
+    marginLeft: -left,
+    marginRight: -right,
+    paddingLeft: left + SPACING.sm,
+    paddingRight: right + SPACING.sm,
+  };
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, edgeStyle]}>
       <View style={isCompact ? styles.compactContent : styles.content}>
         {[SYMBOL_KEYS, DIGIT_KEYS].map(keys => (
           <View key={keys[0].title} style={[styles.row, isCompact && styles.compactRow]}>
@@ -74,7 +83,7 @@ export function HelperKeyboard({ onInsert, onBalance }: HelperKeyboardProps): Re
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

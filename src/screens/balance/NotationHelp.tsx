@@ -1,5 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCatalog } from '../../store/hooks';
+import { previewEquation } from '../../utils/chemistry';
 import { AppText } from '../components/AppText';
 import { BottomSheet } from '../components/BottomSheet';
 import { Card } from '../components/Card';
@@ -53,6 +55,7 @@ const TOPICS = [
 ];
 
 function TopicList(): ReactElement[] {
+  const catalog = useCatalog();
   return TOPICS.map(({ title, note, examples }) => (
     <Card key={title}>
       <View>
@@ -69,7 +72,7 @@ function TopicList(): ReactElement[] {
           <View accessible style={styles.example}>
             <AppText style={styles.column}>{inputText}</AppText>
             <Icon name="chevron-right" size={18} />
-            <TypesetEquation inputText={inputText} style={styles.column} />
+            <TypesetEquation terms={previewEquation(inputText, catalog)} style={styles.column} />
           </View>
         </Fragment>
       ))}

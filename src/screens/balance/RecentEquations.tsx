@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { openSavedEquation } from '../../store/openSavedEquation';
 import { selectRecentEquations } from '../../store/recentsSlice';
+import { formatSpokenEquation } from '../../utils/format/formatSpokenEquation';
 import { splitBalancedText } from '../../utils/format/splitBalancedText';
 import { EquationText } from '../components/EquationText';
 import { Icon } from '../components/Icon';
@@ -27,7 +28,7 @@ export const RecentEquations = memo(function RecentEquations({
       {entries.map(entry => (
         <Touchable
           key={entry.balancedText}
-          label={`Recent: ${entry.balancedText}`}
+          label={`Recent: ${formatSpokenEquation(entry.balancedText)}`}
           onPress={() => {
             onOpen();
             dispatch(openSavedEquation(entry));

@@ -6,7 +6,7 @@ import { useCurrentFavorite } from '../../store/useCurrentFavorite';
 import { classifyReaction } from '../../utils/chemistry';
 import type { BalancedEquation } from '../../utils/chemistry/types';
 import { REACTION_TYPE_LABELS } from '../../utils/format/formatBalanceResult';
-import { formatEquation } from '../../utils/format/formatEquation';
+import { formatEquation, formatTerm } from '../../utils/format/formatEquation';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -15,10 +15,20 @@ import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { useOpenTab } from '../components/useAppNavigation';
-import { createThemedStyles, RADII, SPACING } from '../theme';
+import { createThemedStyles, RADII, SPACING, type TextVariant } from '../theme';
 
-const MAX_LARGE_TEXT_LENGTH = 64;
 const ACTION_SIZE = 48;
+
+/** The largest size at which each term fits one line of a small phone, and the whole a few. */
+function getTextVariant({ species }: BalancedEquation): TextVariant {
+  const termLengths = species.map(term => formatTerm(term).length);
+  const longestLength = Math.max(...termLengths);
+  if (longestLength > 20) {
+    return 'heading';
+  }
+  const totalLength = termLengths.reduce((sum, length) => sum + length);
+  return longestLength > 16 || totalLength > 50 ? 'value' : 'result';
+}
 
 export function ResultCard({ equation }: { equation: BalancedEquation }): ReactElement {
   const styles = useStyles();
@@ -51,7 +61,7 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
       </View>
       <EquationText
         species={equation.species}
-        variant={balancedText.length > MAX_LARGE_TEXT_LENGTH ? 'value' : 'result'}
+        variant={getTextVariant(equation)}
         surface="result"
       />
       <View style={styles.actions}>
@@ -65,7 +75,7 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
         <View style={styles.iconActions}>
           <IconButton
             label="Save to Favorites"
-            accessibilityHint={isSaved ? 'Already saved' : undefined}
+            accessibilityState={{ selected: isSaved }}
             icon={isSaved ? 'star' : 'star-outline'}
             onPress={saveFavorite}
             {...actionProps}

@@ -5,6 +5,7 @@ import { selectSigFigs } from '../../store/settingsSlice';
 import { useSpeciesIdentity } from '../../store/speciesIdentity';
 import type { Species } from '../../utils/chemistry/types';
 import { formatSignificant } from '../../utils/format/formatNumber';
+import { formatSpokenEquation } from '../../utils/format/formatSpokenEquation';
 import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -38,7 +39,9 @@ export function SpeciesRow({ species, onChooseIsomer }: SpeciesRowProps): ReactE
   return (
     <View style={[styles.row, styles.container]}>
       <Touchable
-        label={[formula, name, `${molarMassText} g/mol`].filter(Boolean).join(', ')}
+        label={[formatSpokenEquation(formula), name, `${molarMassText} g/mol`]
+          .filter(Boolean)
+          .join(', ')}
         onPress={isUndecided ? onChooseIsomer : openDetail}
         style={[styles.row, styles.button]}
       >
@@ -87,11 +90,13 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: SPACING.sm,
     marginRight: SPACING.sm,
     paddingVertical: 6,
   },
-  formula: { minWidth: 84, maxWidth: '100%' },
-  name: { maxWidth: '100%' },
+  formula: { minWidth: '38%', maxWidth: '100%' },
+  // Goes to a line of its own only beside a long formula.
+  name: { flexGrow: 1, flexBasis: 72 },
   chevron: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
 });

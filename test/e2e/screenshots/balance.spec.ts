@@ -48,7 +48,7 @@ captureState('balance-species', async page => {
 });
 
 captureState('balance-recent', async page => {
-  for (const inputText of ['H2 + O2 -> H2O', INPUT_TEXTS['long-result'], RESULT_TEXT]) {
+  for (const inputText of [INPUT_TEXTS['long-result'], INPUT_TEXTS['ionic-result'], RESULT_TEXT]) {
     await submitEquation(page, inputText);
   }
   await pressButton(page, 'Clear equation');
