@@ -4,6 +4,9 @@ import type { WorkedStep } from '../../utils/format/workedStep';
 import { createThemedStyles, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 
+const NO_BREAK_SPACE = '\u00A0';
+const SPACE_BEFORE_UNIT = /(\d) (?=[a-zµ°])/gi;
+
 export function StepList({ steps }: { steps: WorkedStep[] }): ReactElement {
   const styles = useStyles();
   return (
@@ -19,10 +22,10 @@ export function StepList({ steps }: { steps: WorkedStep[] }): ReactElement {
             <AppText variant="strong">{step.title}</AppText>
             {step.lines.map(({ text, result }, lineIndex) => (
               <AppText key={lineIndex} color="textSecondary">
-                {text}
+                {text.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)}
                 {result !== undefined && (
                   <AppText variant="bodyMedium" color="accent">
-                    {` ${`= ${result}`.replaceAll(' ', '\u00A0')}`}
+                    {` ${`= ${result}`.replaceAll(' ', NO_BREAK_SPACE)}`}
                   </AppText>
                 )}
               </AppText>

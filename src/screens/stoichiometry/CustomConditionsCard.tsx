@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
 import { selectConditionsResult } from '../../store/stoichiometrySelectors';
@@ -13,12 +13,15 @@ import {
   GAS_TEMPERATURE_UNITS,
   PRESSURE_UNITS,
 } from '../../utils/chemistry/stoichiometry/gasConditions';
+import { MISSING_VALUE } from '../../utils/format/formatNumber';
 import { formatNumberError } from '../../utils/format/formatNumberError';
 import { formatQuantity } from '../../utils/format/formatQuantity';
 import { AmountField } from '../components/AmountField';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { SPACING } from '../theme';
+
+const MIN_FIELD_WIDTH = 150;
 
 function formatError(error: TemperatureError | null | undefined): string | null {
   if (!error) {
@@ -35,10 +38,12 @@ export function CustomConditionsCard(): ReactElement {
   const result = useAppSelector(selectConditionsResult);
   const isSubmitted = useAppSelector(selectIsCalculationRequested);
   const sigFigs = useAppSelector(selectSigFigs);
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const errors = isSubmitted && !result.ok ? result : null;
   const molarVolumeText = result.ok
     ? formatQuantity({ value: result.conditions.molarVolumeLPerMol, unit: 'L/mol' }, sigFigs)
-    : '—';
+    : MISSING_VALUE;
 
   return (
     <Card>
@@ -57,7 +62,7 @@ export function CustomConditionsCard(): ReactElement {
             dispatch(customConditionsChanged({ temperature: { ...temperature, unit } }))
           }
           errorMessage={formatError(errors?.temperatureError)}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
         <AmountField
           label="Pressure"
@@ -73,7 +78,7 @@ export function CustomConditionsCard(): ReactElement {
             dispatch(customConditionsChanged({ pressure: { ...pressure, unit } }))
           }
           errorMessage={formatError(errors?.pressureError)}
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
         />
       </View>
       <AppText variant="caption" color="textSecondary">
@@ -85,5 +90,4 @@ export function CustomConditionsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  field: { flexGrow: 1, flexBasis: 150 },
 });

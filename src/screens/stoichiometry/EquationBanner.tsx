@@ -34,5 +34,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.result,
     backgroundColor: colors.resultSurface,
   },
-  equation: { flex: 1, paddingVertical: SPACING.lg },
+  equation: { flex: 1, paddingVertical: SPACING.md },
 }));

@@ -36,7 +36,7 @@ export function HeatCard(): ReactElement | null {
         <AppText variant="heading">{heat.heatText}</AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
-        {`ΔH = ${heat.enthalpyText} at 25 °C, from ${heat.molarEnthalpyText} for\n${heat.equationText}`}
+        {`${heat.equationText}\nΔH° = ${heat.molarEnthalpyText} at 25 °C\nΔH = ${heat.enthalpyText} for these amounts`}
       </AppText>
     </Card>
   );

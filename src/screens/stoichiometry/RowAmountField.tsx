@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { rowTextChanged, rowUnitChanged } from '../../store/stoichiometrySlice';
 import type { RowUnit } from '../../utils/chemistry/stoichiometry/types';
 import { AmountField } from '../components/AmountField';
 import { listAmountUnits, type RowModel } from './rowModel';
+
+/** With less room than this beside the formula, the field takes a line of its own. */
+const FIELD_WIDTH = 164;
+const PARTICLE_FIELD_WIDTH = 230;
 
 interface RowAmountFieldProps {
   row: RowModel;
@@ -14,9 +18,11 @@ interface RowAmountFieldProps {
 
 export function RowAmountField({ row, isInvalid, onSubmit }: RowAmountFieldProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { fontScale } = useWindowDimensions();
   const { species, entry, rowIndex } = row;
   const { amount } = entry.fields;
   const units: RowUnit[] = listAmountUnits(row, amount.unit);
+  const minimumWidth = amount.unit === 'particles' ? PARTICLE_FIELD_WIDTH : FIELD_WIDTH;
 
   return (
     <AmountField
@@ -31,12 +37,7 @@ export function RowAmountField({ row, isInvalid, onSubmit }: RowAmountFieldProps
       onChangeText={text => dispatch(rowTextChanged({ rowIndex, field: 'amount', text }))}
       onChangeUnit={unit => dispatch(rowUnitChanged({ rowIndex, field: 'amount', unit }))}
       onSubmitEditing={onSubmit}
-      containerStyle={[styles.field, amount.unit === 'particles' && styles.wideField]}
+      containerStyle={{ flexGrow: 1, flexShrink: 1, flexBasis: minimumWidth * fontScale }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 164 },
-  wideField: { flexBasis: 230 },
-});

@@ -20,6 +20,7 @@ import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useIsCompactHeight } from '../theme';
 import { OptionField } from './OptionField';
 import { listAmountUnits, STATE_OPTIONS, type RowModel } from './rowModel';
 
@@ -31,12 +32,14 @@ interface RowOptionsSheetProps {
 
 /** Every field writes to the store as it is typed, so closing the sheet loses nothing. */
 export function RowOptionsSheet({ row, isVisible, onClose }: RowOptionsSheetProps): ReactElement {
+  // In landscape, the keyboard leaves no room for both a field and a footer.
+  const isCompact = useIsCompactHeight();
   return (
     <BottomSheet
       title={`Options for ${typesetFormula(row.species.formula)}`}
       isVisible={isVisible}
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      footer={!isCompact && <Button label="Done" onPress={onClose} />}
     >
       <RowOptions row={row} />
     </BottomSheet>

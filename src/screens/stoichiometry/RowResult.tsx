@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
 import type { Quantity } from '../../utils/chemistry/stoichiometry/units';
@@ -26,14 +26,12 @@ export function RowResult({ formula, description }: RowResultProps): ReactElemen
       <Divider />
       <View>
         <View style={styles.figures}>
-          <Figure name={`Moles of ${formula}`} quantity={moles} />
+          <Figure name={`Moles of ${formula}`} quantity={moles} style={styles.moles} />
           {mass && <Figure name={`Mass of ${formula}`} quantity={mass} />}
-          {mass && <Figure name={`Volume of ${formula}`} quantity={volume} isLast />}
+          {mass && <Figure name={`Volume of ${formula}`} quantity={volume} style={styles.volume} />}
         </View>
         <View style={styles.notes}>
-          <AppText variant="caption" color="textSecondary">
-            {particleText}
-          </AppText>
+          {particleText !== null && <AppText variant="bodyMedium">{particleText}</AppText>}
           {volumeNote !== null && (
             <AppText variant="caption" color="textSecondary" style={styles.volumeNote}>
               {volumeNote}
@@ -41,10 +39,10 @@ export function RowResult({ formula, description }: RowResultProps): ReactElemen
           )}
         </View>
       </View>
-      {supply && <SupplyMeter formula={formula} supply={supply} />}
       {answers.map(answer => (
         <Answer key={answer.name} answer={answer} />
       ))}
+      {supply && <SupplyMeter formula={formula} supply={supply} />}
     </>
   );
 }
@@ -52,21 +50,15 @@ export function RowResult({ formula, description }: RowResultProps): ReactElemen
 interface FigureProps {
   name: string;
   quantity: Quantity | null;
-  isLast?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-function Figure({ name, quantity, isLast = false }: FigureProps): ReactElement {
-  const styles = useStyles();
+function Figure({ name, quantity, style }: FigureProps): ReactElement {
   const sigFigs = useAppSelector(selectSigFigs);
   const valueText = quantity ? formatSignificant(quantity.value, sigFigs) : MISSING_VALUE;
   const unitText = quantity ? ` ${quantity.unit}` : '';
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${name}: ${valueText}${unitText}`}
-      style={[styles.figure, isLast && styles.lastFigure]}
-    >
+    <View accessible role="group" aria-label={`${name}: ${valueText}${unitText}`} style={style}>
       <AppText variant="heading" color={quantity ? 'text' : 'textSecondary'}>
         {valueText}
         <AppText variant="caption" color="textSecondary">
@@ -101,9 +93,9 @@ function Answer({ answer: { name, value, warning } }: { answer: RowAnswer }): Re
 
 const useStyles = createThemedStyles(colors => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
-  lastFigure: { alignItems: 'flex-end' },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  moles: { minWidth: '38%' },
+  volume: { marginLeft: 'auto' },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   volumeNote: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   answer: {
     flexDirection: 'row',

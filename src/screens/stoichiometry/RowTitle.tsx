@@ -38,7 +38,7 @@ export function RowTitle({ row }: { row: RowModel }): ReactElement {
           variant="tag"
           label={`State of ${species.formula}`}
           title={`State of ${typesetName}`}
-          placeholder="state"
+          placeholder="state?"
           options={STATE_OPTIONS}
           value={state === 'unknown' ? null : state}
           onChange={value => dispatch(rowStateChosen({ rowIndex, state: value }))}
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   formula: { flexShrink: 1 },
 });

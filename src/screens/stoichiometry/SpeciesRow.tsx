@@ -52,7 +52,7 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
     <Card
       role="group"
       aria-label={`${species.side === 'reactant' ? 'Reactant' : 'Product'} ${species.formula}`}
-      style={description?.supply?.status === 'Limiting' && styles.limitingCard}
+      style={[styles.card, description?.supply?.status === 'Limiting' && styles.limitingCard]}
     >
       <View style={styles.header}>
         <RowTitle row={row} />
@@ -83,6 +83,7 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
 }
 
 const useStyles = createThemedStyles(colors => ({
+  card: { paddingVertical: 10 },
   limitingCard: { borderColor: colors.warning },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 }));

@@ -3,6 +3,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   selectOption,
   submitEquation,
@@ -90,6 +91,16 @@ describe('with an equation', () => {
     expectLabel('Volume of O2: 24.79 L');
   });
 
+  test('applies new settings to the results at once', async () => {
+    await calculateFrom('O2', '1', 'mol');
+    await pressButton('Settings');
+    await selectOption('Default gas conditions', 'SATP');
+    await pressRadio('5');
+    await pressButton('Back');
+
+    expectLabel('Volume of O2: 24.789 L');
+  });
+
   test('uses a custom temperature and pressure', async () => {
     await selectOption('Gas conditions', 'Custom conditions');
     await fillField('Temperature', '-20');
@@ -154,6 +165,13 @@ describe('with an equation', () => {
     await selectOption('State of H2O', 'gas');
 
     expectLabel('Heat released: 241.8 kJ');
+  });
+
+  test('counts particles once a row has that unit', async () => {
+    await calculateFrom('O2', '1', 'mol');
+    await selectOption('Unit of H2O', 'particles');
+
+    expect(screen.getByText('6.022 × 10²³ particles')).toBeOnTheScreen();
   });
 
   test('shows the worked steps', async () => {

@@ -12,7 +12,7 @@ export function formatNumberError(error: NumberError): string {
     case 'zero':
       return 'Enter a number greater than zero.';
     case 'negative':
-      return 'This cannot be negative. Enter a number greater than zero.';
+      return 'This cannot be negative.';
     case 'too_small':
       return 'This number is too small to calculate with.';
     case 'too_large':

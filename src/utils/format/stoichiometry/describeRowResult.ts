@@ -24,7 +24,8 @@ export interface RowResultDescription {
   volume: Quantity | null;
   /** Where the volume comes from, or why there is none. */
   volumeNote: string | null;
-  particleText: string;
+  /** Null unless some row has particles as its unit. */
+  particleText: string | null;
   supply: SupplyDescription | null;
   answers: RowAnswer[];
 }
@@ -107,12 +108,15 @@ export function describeRowResult(
   const row = createRowFormatter(solution, solution.rows[rowIndex], sigFigs);
   const { moles, massG } = row.result;
   const volumeL = getVolumeL(row);
+  const isCounting = solution.rows.some(({ entry }) => entry.fields.amount.unit === 'particles');
   return {
     moles: row.scaleValue(moles, 'mol'),
     mass: isElectron(row.species) ? null : row.scaleValue(massG, 'g'),
     volume: volumeL === null ? null : row.scaleValue(volumeL, 'L'),
     volumeNote: describeVolumeSource(row),
-    particleText: formatQuantity(convertFromBaseUnit(moles, 'particles'), sigFigs),
+    particleText: isCounting
+      ? formatQuantity(convertFromBaseUnit(moles, 'particles'), sigFigs)
+      : null,
     supply: describeSupply(solution, row),
     answers: listAnswers(solution, row, sigFigs),
   };

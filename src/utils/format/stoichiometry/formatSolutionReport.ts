@@ -8,7 +8,7 @@ import { listOptionsInUse, ROW_STATE_NAMES } from './rowLabels';
 function formatRow(solution: Solution, rowIndex: number, sigFigs: number): string {
   const { species, substance, entry, input } = solution.rows[rowIndex];
   const description = describeRowResult(solution, rowIndex, sigFigs);
-  const { moles, mass, volume, volumeNote, supply, answers } = description;
+  const { moles, mass, volume, volumeNote, particleText, supply, answers } = description;
   const facts = [
     substance?.name,
     mass && input.state !== 'unknown' && ROW_STATE_NAMES[input.state],
@@ -23,6 +23,7 @@ function formatRow(solution: Solution, rowIndex: number, sigFigs: number): strin
     input.amount && `Entered: ${formatTypedQuantity(input.amount)}`,
     ...listOptionsInUse(entry),
     `${species.side === 'reactant' ? 'Reacts' : 'Forms'}: ${amountsText}${sourceText}`,
+    particleText,
     supply && `${supply.status}: ${supply.usage ? `${supply.usage.text} · ` : ''}${supply.outcome}`,
     ...answers.map(({ name, value }) => `${name}: ${value}`),
   ].filter(Boolean);
