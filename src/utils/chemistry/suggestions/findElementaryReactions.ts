@@ -21,7 +21,7 @@ export function findFreeColumn(basis: bigint[][], vectorIndex: number): number {
 /**
  * The non-negative balances that cannot be split into smaller ones, by the double description
  * method: start from basis and require one more coefficient to be non-negative at a time.
- * Empty when there are more than MAX_REACTION_COUNT.
+ * Beyond MAX_REACTION_COUNT candidates, returns only those found so far.
  */
 export function findElementaryReactions(basis: bigint[][]): bigint[][] {
   let reactions = basis;
@@ -48,7 +48,7 @@ export function findElementaryReactions(basis: bigint[][]): bigint[][] {
       }),
     );
     if (nextReactions.length > MAX_REACTION_COUNT) {
-      return [];
+      return nextReactions.filter(reaction => reaction.every(entry => entry >= 0n));
     }
     reactions = nextReactions;
     constrainedColumns |= 1 << column;

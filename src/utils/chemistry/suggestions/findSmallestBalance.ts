@@ -10,17 +10,28 @@ export interface SmallestBalance {
   isProvenSmallest: boolean;
 }
 
-/** Every way to write total as a sum of partCount positive integers. */
-function* generateCompositions(total: number, partCount: number): Generator<number[]> {
-  if (partCount === 1) {
-    yield [total];
+/**
+ * Steps weights, which are positive integers, through every combination in order of their sum:
+ * 1,1 → 2,1 → 1,2 → 3,1 → 2,2 → 1,3.
+ */
+function advanceWeights(weights: number[]): void {
+  const index = weights.findIndex(weight => weight > 1);
+  if (index === -1) {
+    weights[0] = 2;
     return;
   }
-  for (let first = 1; first <= total - partCount + 1; first++) {
-    for (const rest of generateCompositions(total - first, partCount - 1)) {
-      yield [first, ...rest];
-    }
+  const weight = weights[index];
+  weights[index] = 1;
+  if (index === weights.length - 1) {
+    weights[0] = weight + 1;
+  } else {
+    weights[0] = weight - 1;
+    weights[index + 1] += 1;
   }
+}
+
+function getSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value);
 }
 
 function combineVectors(unitVectors: number[][], weights: number[]): number[] | null {
@@ -49,21 +60,18 @@ export function findSmallestBalance(basis: bigint[][]): SmallestBalance {
     return vector.map(entry => Number(entry) / freeEntry);
   });
   const dependentCount = basis[0].length - basis.length;
-  let coefficients: bigint[] | null = null;
-  let smallestSum = Infinity;
-  let candidateCount = 0;
-  for (let freeSum = basis.length; freeSum + dependentCount < smallestSum; freeSum++) {
-    for (const weights of generateCompositions(freeSum, basis.length)) {
-      if (++candidateCount > MAX_CANDIDATE_COUNT) {
-        return { coefficients, isProvenSmallest: false };
-      }
-      const candidate = combineVectors(unitVectors, weights);
-      const sum = candidate?.reduce((total, coefficient) => total + coefficient) ?? Infinity;
-      if (candidate && sum < smallestSum) {
-        coefficients = candidate.map(BigInt);
-        smallestSum = sum;
-      }
+  const weights = basis.map(() => 1);
+  let smallest: number[] | null = null;
+  for (let candidateCount = 0; candidateCount < MAX_CANDIDATE_COUNT; candidateCount++) {
+    // Each dependent coefficient is at least 1, so no later candidate can be smaller.
+    if (smallest && getSum(weights) + dependentCount >= getSum(smallest)) {
+      return { coefficients: smallest.map(BigInt), isProvenSmallest: true };
     }
+    const candidate = combineVectors(unitVectors, weights);
+    if (candidate && (!smallest || getSum(candidate) < getSum(smallest))) {
+      smallest = candidate;
+    }
+    advanceWeights(weights);
   }
-  return { coefficients, isProvenSmallest: true };
+  return { coefficients: smallest?.map(BigInt) ?? null, isProvenSmallest: false };
 }

@@ -76,3 +76,15 @@ test.each(['CO + Cl2 -> COCl2', 'BaCO3 + TiO2 + ZrO2 -> BaTi0.9Zr0.1O3 + CO2'])(
     expect(suggestRereading(inputText, loadCatalog())).toBeNull();
   },
 );
+
+test('finds the smallest balance when three reactions combine', () => {
+  expect(getSuggestedTexts('N2 + O2 -> NO + NO2 + N2O').pop()).toBe('2N2 + 2O2 → NO + NO2 + N2O');
+});
+
+test('offers separate reactions even when there are too many to list', () => {
+  const alkanes = [1, 2, 3, 4, 5, 6, 7, 8, 9].map(count => `C${count}H${2 * count + 2}`);
+
+  expect(getSuggestedTexts(`${alkanes.join(' + ')} + O2 -> CO2 + H2O`)[0]).toBe(
+    'CH4 + O2 → CO2 + H2O',
+  );
+});
