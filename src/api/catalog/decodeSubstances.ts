@@ -41,15 +41,18 @@ export interface EncodedSubstances {
   ][];
 }
 
+const NO_THERMOCHEMISTRY: Substance['thermochemistry'] = Object.freeze({});
+
 export function decodeSubstances(encoded: EncodedSubstances): Substance[] {
   const substances = encoded.names.map((joinedNames, rank): Substance => {
-    const names = joinedNames.split('|');
+    const synonyms = joinedNames.split('|');
+    const name = synonyms.shift() as string;
     const shared = encoded.sharedFields[encoded.sharedFieldIndexes[rank]];
     // Each field is named because a spread takes several times as long on Hermes.
     return {
       id: encoded.casNumbers[rank],
-      name: names[0],
-      synonyms: names.slice(1),
+      name,
+      synonyms,
       formula: encoded.formulas[rank],
       molarMass: encoded.molarMasses[rank],
       elementSymbol: shared.elementSymbol,
@@ -63,12 +66,16 @@ export function decodeSubstances(encoded: EncodedSubstances): Substance[] {
       densityUnit: shared.stateAt25C === 'gas' ? 'g/L' : 'g/cm3',
       sublimes: shared.sublimes,
       decomposesOn: shared.decomposesOn,
-      thermochemistry: {},
+      thermochemistry: NO_THERMOCHEMISTRY,
       sources: shared.sources,
     };
   });
   for (const [rank, phase, formationEnthalpyKjPerMol, entropyJPerMolK] of encoded.thermochemistry) {
-    substances[rank].thermochemistry[phase] = { formationEnthalpyKjPerMol, entropyJPerMolK };
+    const substance = substances[rank];
+    substance.thermochemistry = {
+      ...substance.thermochemistry,
+      [phase]: { formationEnthalpyKjPerMol, entropyJPerMolK },
+    };
   }
   return substances;
 }

@@ -52,8 +52,12 @@ function findLines(
   );
   const matches = scanColumn(names, infixPatterns, scope, maxCount);
   // Matches inside words must not crowd out the better matches of less common substances.
-  if (matches.length === maxCount && infixPatterns.join() !== prefixPatterns.join()) {
-    matches.push(...scanColumn(names, prefixPatterns, scope, maxCount));
+  if (matches.length === maxCount) {
+    const infixCount = matches.filter(
+      ({ line }) => !prefixPatterns.every(pattern => line.includes(pattern)),
+    ).length;
+    const nextRank = matches[maxCount - 1].substance.commonnessRank + 1;
+    matches.push(...scanColumn(names, prefixPatterns, scope, infixCount, nextRank));
   }
   return matches;
 }

@@ -36,11 +36,12 @@ export function scanColumn(
   patterns: string[],
   scope: Substance[],
   maxCount: number,
+  firstRank = 0,
 ): LineMatch[] {
   const matches: LineMatch[] = [];
   // The longest pattern is probably the rarest, and so skips the most text.
   const orderedPatterns = [...patterns].sort((left, right) => right.length - left.length);
-  let scopeIndex = 0;
+  let scopeIndex = findPartitionIndex(scope, item => item.commonnessRank < firstRank);
   while (scopeIndex < scope.length && matches.length < maxCount) {
     const lineStart = findLine(text, orderedPatterns, offsets[scope[scopeIndex].commonnessRank]);
     if (lineStart === -1) {

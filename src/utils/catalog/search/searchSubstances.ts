@@ -15,6 +15,7 @@ export const MAX_QUERY_LENGTH = 300;
 export const MAX_RESULT_COUNT = 200;
 /** Bottle labels often leave out the dot: "CuSO4 5H2O". */
 const SPACE_BEFORE_WATER = /\b +(?=\d+ ?H2O$)/i;
+const SEVERAL_NUMBERS = /\d\D+\d/;
 /** Keeps the penalty decisive among the few most common substances, whose ranks are near 0. */
 const RANK_OFFSET = 50;
 
@@ -67,10 +68,11 @@ export function searchSubstances(
     return [];
   }
   const exactMatches = findExactMatches(text, catalog).filter(match => isInScope(match, scope));
-  const partialMatches = [
-    ...matchNames(text, scope, MAX_RESULT_COUNT, catalog),
-    ...matchFormulas(text, scope, MAX_RESULT_COUNT, catalog),
-    ...matchCasNumbers(text, catalog).filter(({ substance }) => isInScope(substance, scope)),
-  ];
+  const casMatches = matchCasNumbers(text, catalog).filter(({ substance }) => isInScope(substance, scope));
+  const formulaMatches = matchFormulas(text, scope, MAX_RESULT_COUNT, catalog);
+  // Scanning the names takes most of a search's time, and text such as C8H10 or 64-17 is no name.
+  const isCode = SEVERAL_NUMBERS.test(text) && formulaMatches.length + casMatches.length > 0;
+  const nameMatches = isCode ? [] : matchNames(text, scope, MAX_RESULT_COUNT, catalog);
+  const partialMatches = [...nameMatches, ...formulaMatches, ...casMatches];
   return [...new Set([...exactMatches, ...sortMatches(partialMatches)])].slice(0, MAX_RESULT_COUNT);
 }
