@@ -1,5 +1,4 @@
 import { getHillFormula } from '../chemistry/getHillFormula';
-import { isLowerCase } from '../chemistry/parsing/characters';
 import type { ParsedFormula } from '../chemistry/types';
 import { findItemsByKey, findPartitionIndex } from './binarySearch';
 import { getNameKey } from './nameKeys';
@@ -47,19 +46,15 @@ export function findSubstancesByFormula(
   ).map(rank => catalog.substances[rank]);
 }
 
-function containsSymbol(formula: string, symbol: string): boolean {
-  let index = formula.indexOf(symbol);
-  while (index !== -1 && isLowerCase(formula.charAt(index + symbol.length))) {
-    index = formula.indexOf(symbol, index + 1);
-  }
-  return index !== -1;
-}
-
 /** The element's own forms and its compounds, most common first. */
 export function findSubstancesWithElement(symbol: string, catalog: Catalog): Substance[] {
-  return catalog.substances.filter(
-    ({ formula }) =>
-      containsSymbol(formula, symbol) ||
-      (symbol === 'H' && (containsSymbol(formula, 'D') || containsSymbol(formula, 'T'))),
-  );
+  const pattern = new RegExp(`${symbol === 'H' ? '[HDT]' : symbol}(?![a-z])`);
+  return catalog.substances.filter(({ formula }) => {
+    // The pattern is slow on Hermes, and is needed only when the first occurrence may mislead.
+    const index = formula.indexOf(symbol);
+    if (index === -1) {
+      return symbol === 'H' && pattern.test(formula);
+    }
+    return formula.charAt(index + symbol.length) < 'a' || pattern.test(formula);
+  });
 }

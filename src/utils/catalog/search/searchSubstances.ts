@@ -68,7 +68,9 @@ export function searchSubstances(
     return [];
   }
   const exactMatches = findExactMatches(text, catalog).filter(match => isInScope(match, scope));
-  const casMatches = matchCasNumbers(text, catalog).filter(({ substance }) => isInScope(substance, scope));
+  const casMatches = matchCasNumbers(text, catalog).filter(({ substance }) =>
+    isInScope(substance, scope),
+  );
   const formulaMatches = matchFormulas(text, scope, MAX_RESULT_COUNT, catalog);
   // Scanning the names takes most of a search's time, and text such as C8H10 or 64-17 is no name.
   const isCode = SEVERAL_NUMBERS.test(text) && formulaMatches.length + casMatches.length > 0;
