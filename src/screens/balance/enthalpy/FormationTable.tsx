@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   formula: { minWidth: 88, maxWidth: '100%' },
-  name: { maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });

@@ -6,14 +6,14 @@ import { resolveReference, type ResolvedReference } from '../detail/resolveRefer
 import { AmountTools, type Solute } from './AmountTools';
 
 function createSolute({ formula: { formula, molarMass }, substance }: ResolvedReference): Solute {
-  const density = substance?.densityUnit === 'g/cm3' ? substance.densityValue : null;
-  return {
-    name: substance?.name ?? null,
-    formula,
-    molarMass,
-    state: substance?.stateAt25C ?? 'unknown',
-    densityGPerMl: density ?? undefined,
-  };
+  const name = substance?.name ?? null;
+  // The density of a substance that is listed as a solution is not that of its solute.
+  if (!substance || substance.stateAt25C === 'aqueous') {
+    return { name, formula, molarMass, state: 'unknown' };
+  }
+  const { stateAt25C, densityValue, densityUnit } = substance;
+  const densityGPerMl = densityUnit === 'g/cm3' ? (densityValue ?? undefined) : undefined;
+  return { name, formula, molarMass, state: stateAt25C, densityGPerMl };
 }
 
 export function AmountsScreen({ route }: TabStackScreenProps<'Amounts'>): ReactElement {

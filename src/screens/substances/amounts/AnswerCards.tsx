@@ -42,11 +42,10 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
                 {instruction}
               </AppText>
             )}
-            {note !== undefined && (
-              <AppText variant="caption" color="resultSecondary">
-                {note}
-              </AppText>
-            )}
+
+            <AppText variant="caption" color="resultSecondary">
+              {note}
+            </AppText>
           </View>
           <IconButton
             label="Copy result"
@@ -64,8 +63,8 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  results: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  result: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  results: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  result: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.xs },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

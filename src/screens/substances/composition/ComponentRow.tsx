@@ -10,7 +10,7 @@ import { AmountField } from '../../components/AmountField';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
-import { SPACING } from '../../theme';
+import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { getAmountError } from '../amounts/LiveAmountField';
 import { useSettledMessage } from '../amounts/useSettledMessage';
 
@@ -35,13 +35,16 @@ export const ComponentRow = memo(function ComponentRow({
   const elementMessage = useSettledMessage(elementError && ELEMENT_ERROR_MESSAGES[elementError]);
   const amountMessage = useSettledMessage(getAmountError(row.amountText, unit));
   const rowNumber = rowIndex + 1;
+  const isFirst = rowIndex === 0;
+  const amountCaption = unit === '%' ? 'Percent by mass' : 'Mass';
 
   return (
     <View style={styles.container}>
       <View style={styles.fields}>
         <TextField
           label={`Element ${rowNumber}`}
-          placeholder="Element"
+          caption={isFirst ? 'Element' : undefined}
+          placeholder="Symbol"
           autoCapitalize="words"
           value={row.elementText}
           onChangeText={elementText => onChange(rowIndex, { ...row, elementText })}
@@ -50,7 +53,8 @@ export const ComponentRow = memo(function ComponentRow({
         />
         <AmountField
           label={`Amount of element ${rowNumber}`}
-          placeholder={unit === '%' ? 'Percent' : 'Mass'}
+          caption={isFirst ? amountCaption : undefined}
+          placeholder="Amount"
           unit={unit}
           value={row.amountText}
           onChangeText={amountText => onChange(rowIndex, { ...row, amountText })}
@@ -72,8 +76,8 @@ export const ComponentRow = memo(function ComponentRow({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
-  fields: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   element: { flex: 2 },
   amount: { flex: 3 },
-  remove: { marginHorizontal: -SPACING.sm },
+  remove: { minHeight: CONTROL_HEIGHT, marginHorizontal: -SPACING.sm },
 });

@@ -15,8 +15,8 @@ import { CatalogMatches } from './CatalogMatches';
 import { FormulaCard } from './FormulaCard';
 
 const HINT = {
-  title: 'Enter two or more elements',
-  message: 'Give each one’s symbol and its amount, and the formula appears here.',
+  title: 'Enter the composition',
+  message: 'Give two or more elements, each with its amount, and the formula appears here.',
 };
 
 export function CompositionOutcome({

@@ -32,13 +32,18 @@ export function FormulaCard({
         <AppText variant="label" color="resultSecondary">
           {title}
         </AppText>
-        <AppText
-          variant={shown === answer ? 'result' : 'value'}
-          color={shown === answer ? 'resultAccent' : 'resultText'}
-        >
-          {typesetFormula(shown.formula)}
-          <AppText color="resultSecondary">{`  ${formatQuantity({ value: shown.molarMass, unit: 'g/mol' }, sigFigs).replaceAll(' ', '\u00A0')}`}</AppText>
-        </AppText>
+        <View style={styles.values}>
+          <AppText
+            variant={shown === answer ? 'result' : 'value'}
+            color={shown === answer ? 'resultAccent' : 'resultText'}
+            style={styles.formula}
+          >
+            {typesetFormula(shown.formula)}
+          </AppText>
+          <AppText color="resultSecondary">
+            {formatQuantity({ value: shown.molarMass, unit: 'g/mol' }, sigFigs)}
+          </AppText>
+        </View>
       </View>
     );
   }
@@ -63,5 +68,7 @@ export function FormulaCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  formula: { maxWidth: '100%' },
   formulas: { flex: 1, gap: SPACING.md },
 });

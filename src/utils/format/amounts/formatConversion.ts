@@ -9,7 +9,7 @@ import {
   type Quantity,
 } from '../../chemistry/stoichiometry/units';
 import { formatSignificant, MISSING_VALUE } from '../formatNumber';
-import { formatGasConditions, formatQuantity, formatTypedQuantity } from '../formatQuantity';
+import { formatQuantity, formatTypedQuantity } from '../formatQuantity';
 import type { WorkedStep } from '../workedStep';
 import { createStep, formatGiven, formatScaled, type ToolAnswer } from './toolAnswer';
 
@@ -62,7 +62,10 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
     ),
     L: volumeL === null ? null : createStep('Find the volume', volumeWorking, volumeText),
   };
-  const missingVolumeNote = volumeL === null ? 'Enter a density to see the volume.' : undefined;
+  const densityNote =
+    volumeL === null
+      ? 'Enter a density to see the volume'
+      : `Volume from a density of ${densityText}`;
 
   return {
     results: [
@@ -71,9 +74,7 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
       { name: 'Particles', value: particlesText },
       { name: 'Volume', value: volumeText },
     ],
-    note: isGas
-      ? `Volume as an ideal gas at ${formatGasConditions(gasConditions)}`
-      : missingVolumeNote,
+    note: isGas ? `Volume as an ideal gas at ${gasConditions.preset}` : densityNote,
     steps: Object.entries(stepsByKind).flatMap(([kind, step]) =>
       step && kind !== givenKind ? step : [],
     ),

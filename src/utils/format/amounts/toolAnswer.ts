@@ -12,7 +12,7 @@ export interface ToolAnswer {
   results: NamedValue[];
   /** What to do at the bench. */
   instruction?: string;
-  note?: string;
+  note: string;
   steps: WorkedStep[];
 }
 
