@@ -14,6 +14,8 @@ import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { getAmountError } from '../amounts/LiveAmountField';
 import { useSettledMessage } from '../amounts/useSettledMessage';
 
+const EXAMPLE_SYMBOLS = ['C', 'H', 'O', 'N', 'S', 'P', 'K', 'F'];
+
 interface ComponentRowProps {
   rowIndex: number;
   row: ComponentDraft;
@@ -44,7 +46,7 @@ export const ComponentRow = memo(function ComponentRow({
         <TextField
           label={`Element ${rowNumber}`}
           caption={isFirst ? 'Element' : undefined}
-          placeholder="Symbol"
+          placeholder={`e.g. ${EXAMPLE_SYMBOLS[rowIndex % EXAMPLE_SYMBOLS.length]}`}
           autoCapitalize="words"
           value={row.elementText}
           onChangeText={elementText => onChange(rowIndex, { ...row, elementText })}
