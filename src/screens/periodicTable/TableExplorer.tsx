@@ -53,7 +53,7 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
   const legendEntries = coloring.legend.kind === 'discrete' ? coloring.legend.entries : [];
   const highlightedEntry = legendEntries.find(entry => entry.label === highlightedLabel);
 
-  const tableBottom = RULER_HEIGHT + layout.tableSize.height + SPACING.sm;
+  const tableBottom = RULER_HEIGHT + Math.round(layout.tableSize.height) + SPACING.sm;
   const isTableCovered = query !== null && height - tableBottom < MINIMUM_SEARCH_HEIGHT;
   const panelPosition =
     layout.sidePanelWidth > 0

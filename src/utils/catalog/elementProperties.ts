@@ -77,6 +77,7 @@ export const ELEMENT_PROPERTIES = {
     getValue: element => element.meltingPointC,
     getUnit: unit => TEMPERATURE_UNIT_SYMBOLS[unit],
     formatValue: (element, unit) => formatTemperatureValue(element.meltingPointC, unit),
+    note: 'At 1 atm, carbon sublimes and helium does not freeze.',
   },
   density: defineProperty(
     'Density',

@@ -3,6 +3,7 @@ import { formatReferenceValue, formatSuperscript, MISSING_VALUE } from './format
 
 const ATOMIC_MASS_DECIMALS = 3;
 
+/** Short enough for a legend. */
 export const CATEGORY_LABELS: Record<ElementCategory, string> = {
   alkali: 'Alkali metal',
   'alkaline-earth': 'Alkaline earth',
@@ -15,6 +16,13 @@ export const CATEGORY_LABELS: Record<ElementCategory, string> = {
   lanthanide: 'Lanthanide',
   actinide: 'Actinide',
   unknown: 'Unknown',
+};
+
+export const CATEGORY_NAMES: Record<ElementCategory, string> = {
+  ...CATEGORY_LABELS,
+  'alkaline-earth': 'Alkaline earth metal',
+  'post-transition': 'Post-transition metal',
+  unknown: 'Unknown category',
 };
 
 /** Abridged as on a printed table. Brackets mark the mass number of a long-lived isotope. */

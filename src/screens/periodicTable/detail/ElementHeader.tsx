@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Element } from '../../../utils/catalog/types';
-import { CATEGORY_LABELS, formatTablePosition } from '../../../utils/format/formatElement';
+import { CATEGORY_NAMES, formatTablePosition } from '../../../utils/format/formatElement';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { CATEGORY_COLORS, FONTS, RADII, SPACING, useIsCompactHeight, useScheme } from '../../theme';
@@ -20,8 +20,6 @@ export function ElementHeader({ element, onClose }: ElementHeaderProps): ReactEl
   const backgroundColor = CATEGORY_COLORS[useScheme()][element.category];
   const isCompact = useIsCompactHeight();
   const size = isCompact ? COMPACT_TILE_SIZE : TILE_SIZE;
-  const categoryText =
-    element.category === 'unknown' ? 'Unknown category' : CATEGORY_LABELS[element.category];
 
   return (
     <View style={[styles.header, isCompact && styles.compactHeader]}>
@@ -52,7 +50,7 @@ export function ElementHeader({ element, onClose }: ElementHeaderProps): ReactEl
           {element.name}
         </AppText>
         <View style={isCompact && styles.compactCaptions}>
-          {[categoryText, formatTablePosition(element)].map(text => (
+          {[CATEGORY_NAMES[element.category], formatTablePosition(element)].map(text => (
             <AppText key={text} color="textSecondary" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
               {text}
             </AppText>

@@ -7,6 +7,8 @@ import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme';
 import { isLandscape } from '../tableLayout';
 
 const MAXIMUM_QUERY_LENGTH = 40;
+/** The largest scale at which the placeholder fits at 320 pt. */
+const MAXIMUM_TEXT_SCALE = 1.3;
 
 interface SearchBarProps {
   /** Null while the user is not searching. */
@@ -37,6 +39,7 @@ export function SearchBar({
         placeholder={isInSidePanel ? 'Search' : 'Find an element'}
         value={query ?? ''}
         maxLength={MAXIMUM_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
         trailing={null}
         onFocus={() => onQueryChange(query ?? '')}
         onChangeText={onQueryChange}
