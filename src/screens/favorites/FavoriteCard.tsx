@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Favorite } from '../../store/favorite';
 import { formatDate } from '../../utils/format/formatDate';
 import { splitBalancedText } from '../../utils/format/splitBalancedText';
+import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
 import { EquationText } from '../components/EquationText';
 import { IconButton } from '../components/IconButton';
@@ -15,6 +16,11 @@ const ACCESSIBILITY_ACTIONS = EDIT_ACTIONS.map(name => ({
   label: FAVORITE_ACTIONS[name].label,
 }));
 
+/** Writes coefficients and charges as they are shown, so that voice control matches the label. */
+function getSpokenText(balancedText: string): string {
+  return balancedText.replace(/(?:^| )\d+/g, '$& ').replace(/\^\d*[+-]/g, typesetFormula);
+}
+
 interface FavoriteCardProps {
   favorite: Favorite;
   onLongPress: (favorite: Favorite) => void;
@@ -25,13 +31,11 @@ export function FavoriteCard({ favorite, onLongPress, onAction }: FavoriteCardPr
   const styles = useStyles();
   const { label, balancedText, createdAt } = favorite;
   const dateText = `Saved ${formatDate(createdAt)}`;
-  // Coefficients are separate words, as on the screen, so that voice control matches the label.
-  const spokenEquation = balancedText.replace(/(?:^| )\d+/g, '$& ');
 
   return (
     <View style={styles.card}>
       <Touchable
-        label={`${label}, ${spokenEquation}, ${dateText}`}
+        label={`${label}, ${getSpokenText(balancedText)}, ${dateText}`}
         accessibilityHint="Opens it in Balance"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => {
