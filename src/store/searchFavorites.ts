@@ -4,16 +4,16 @@ const searchTexts = new WeakMap<Favorite, string>();
 
 /** Removes case and accents, and turns subscripts into digits. */
 function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .toLowerCase();
+  // Most text is ASCII, and on Android each normalize call crosses into Java.
+  const isAscii = !/[^ -~]/.test(text);
+  return (isAscii ? text : text.normalize('NFKD').replace(/[\u0300-\u036F]/g, '')).toLowerCase();
 }
 
 function getSearchText(favorite: Favorite): string {
   let searchText = searchTexts.get(favorite);
   if (searchText === undefined) {
-    searchText = foldText(`${favorite.label} ${favorite.inputText} ${favorite.balancedText}`);
+    const { label, inputText, balancedText } = favorite;
+    searchText = `${foldText(`${label} ${inputText}`)} ${balancedText.toLowerCase()}`;
     searchTexts.set(favorite, searchText);
   }
   return searchText;
