@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { rowTextChanged, rowUnitChanged } from '../../store/stoichiometrySlice';
@@ -16,7 +16,11 @@ interface RowAmountFieldProps {
   onSubmit: () => void;
 }
 
-export function RowAmountField({ row, isInvalid, onSubmit }: RowAmountFieldProps): ReactElement {
+export const RowAmountField = memo(function RowAmountField({
+  row,
+  isInvalid,
+  onSubmit,
+}: RowAmountFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const { fontScale } = useWindowDimensions();
   const { species, entry, rowIndex } = row;
@@ -40,4 +44,4 @@ export function RowAmountField({ row, isInvalid, onSubmit }: RowAmountFieldProps
       containerStyle={{ flexGrow: 1, flexShrink: 1, flexBasis: minimumWidth * fontScale }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   expectedYieldChanged,
@@ -31,7 +31,11 @@ interface RowOptionsSheetProps {
 }
 
 /** Every field writes to the store as it is typed, so closing the sheet loses nothing. */
-export function RowOptionsSheet({ row, isVisible, onClose }: RowOptionsSheetProps): ReactElement {
+export const RowOptionsSheet = memo(function RowOptionsSheet({
+  row,
+  isVisible,
+  onClose,
+}: RowOptionsSheetProps): ReactElement {
   // In landscape, the keyboard leaves no room for both a field and a footer.
   const isCompact = useIsCompactHeight();
   return (
@@ -44,7 +48,7 @@ export function RowOptionsSheet({ row, isVisible, onClose }: RowOptionsSheetProp
       <RowOptions row={row} />
     </BottomSheet>
   );
-}
+});
 
 function describeDensity({ state, substance, catalogDensityGPerMl }: RowModel): string {
   if (state === 'aqueous') {

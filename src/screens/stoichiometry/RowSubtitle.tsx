@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
@@ -20,7 +20,10 @@ interface RowSubtitleProps {
 }
 
 /** The substance's name and molar mass, and the button for the row's options. */
-export function RowSubtitle({ row, onOpenOptions }: RowSubtitleProps): ReactElement {
+export const RowSubtitle = memo(function RowSubtitle({
+  row,
+  onOpenOptions,
+}: RowSubtitleProps): ReactElement {
   const sigFigs = useAppSelector(selectSigFigs);
   const [isIsomerSheetVisible, setIsIsomerSheetVisible] = useState(false);
   const { species, substance, candidates } = row;
@@ -76,7 +79,7 @@ export function RowSubtitle({ row, onOpenOptions }: RowSubtitleProps): ReactElem
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

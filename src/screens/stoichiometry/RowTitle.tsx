@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { rowStateChosen } from '../../store/stoichiometrySlice';
@@ -13,7 +13,7 @@ import { STATE_OPTIONS, type RowModel } from './rowModel';
 const HAIR_SPACE = '\u200A';
 
 /** The coefficient, the formula and the state picker. */
-export function RowTitle({ row }: { row: RowModel }): ReactElement {
+export const RowTitle = memo(function RowTitle({ row }: { row: RowModel }): ReactElement {
   const dispatch = useAppDispatch();
   const { species, state, rowIndex } = row;
   const typesetName = typesetFormula(species.formula);
@@ -46,7 +46,7 @@ export function RowTitle({ row }: { row: RowModel }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The large factor gives the spare width to the title while the field shares its line.

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
@@ -39,14 +39,18 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
   const sigFigs = useAppSelector(selectSigFigs);
   const [isOptionsVisible, setIsOptionsVisible] = useState(false);
 
-  const formRow = { species, entry, ...identity };
-  const row: RowModel = { ...formRow, ...getRowProperties(formRow), rowIndex };
+  // Stable props keep the row's fields, pickers and sheets from re-rendering when a result appears.
+  const row = useMemo((): RowModel => {
+    const formRow = { species, entry, ...identity };
+    return { ...formRow, ...getRowProperties(formRow), rowIndex };
+  }, [species, entry, identity, rowIndex]);
   const description = solution && describeRowResult(solution, rowIndex, sigFigs);
 
-  function openOptions(): void {
+  const openOptions = useCallback(() => {
     Keyboard.dismiss();
     setIsOptionsVisible(true);
-  }
+  }, []);
+  const closeOptions = useCallback(() => setIsOptionsVisible(false), []);
 
   return (
     <Card
@@ -73,11 +77,7 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
       <OptionsInUse row={row} onPress={openOptions} />
       <VolumePrompt row={row} hasResult={description !== null} onOpenOptions={openOptions} />
       {description && <RowResult formula={species.formula} description={description} />}
-      <RowOptionsSheet
-        row={row}
-        isVisible={isOptionsVisible}
-        onClose={() => setIsOptionsVisible(false)}
-      />
+      <RowOptionsSheet row={row} isVisible={isOptionsVisible} onClose={closeOptions} />
     </Card>
   );
 }
