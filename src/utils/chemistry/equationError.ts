@@ -11,6 +11,7 @@ const KIND_BY_CAUSE = {
   missing_reactants: 'syntax',
   missing_products: 'syntax',
   missing_formula: 'syntax',
+  missing_plus: 'syntax',
   unexpected_character: 'syntax',
   space_in_formula: 'syntax',
   invalid_charge: 'syntax',

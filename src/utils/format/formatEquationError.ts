@@ -54,6 +54,10 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
     `A formula is missing ${position}`,
     `There is no formula to go with “${text}”.`,
   ],
+  missing_plus: ({ text, position }) => [
+    `Missing + after ${text} ${position}`,
+    'A state ends its formula. Put + before the next one.',
+  ],
   unexpected_character: ({ text, position }) => [
     `Unexpected '${text}' ${position}`,
     'This character cannot stand here in a formula.',

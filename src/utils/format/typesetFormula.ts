@@ -1,8 +1,13 @@
-const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+import { formatSuperscript } from './formatNumber';
 
-function mapDigits(text: string, digits: string): string {
-  return text.replace(/\d/g, digit => digits[Number(digit)]);
+const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+
+function typesetCharge(_match: string, digits: string, sign: string): string {
+  return (digits && formatSuperscript(Number(digits))) + (sign === '+' ? '⁺' : '⁻');
+}
+
+function typesetCount(count: string): string {
+  return count.replace(/\d/g, digit => SUBSCRIPT_DIGITS[Number(digit)]);
 }
 
 /**
@@ -11,13 +16,6 @@ function mapDigits(text: string, digits: string): string {
  */
 export function typesetFormula(plainText: string): string {
   return plainText
-    .replace(
-      /\^(\d*)([+-])/g,
-      (_, digits: string, sign: string) =>
-        mapDigits(digits, SUPERSCRIPT_DIGITS) + (sign === '+' ? '⁺' : '⁻'),
-    )
-    .replace(
-      /([A-Za-z)\]}])(\d+(?:[./]\d+)?)/g,
-      (_, unit: string, count: string) => unit + mapDigits(count, SUBSCRIPT_DIGITS),
-    );
+    .replace(/\^(\d*)([+-])/g, typesetCharge)
+    .replace(/(?<=[A-Za-z)\]}])\d+(?:[./]\d+)?/g, typesetCount);
 }

@@ -3,6 +3,7 @@ import { createEdits, createRange, NotationError } from './NotationError';
 
 const OPENING_BRACKETS = '([{';
 const CLOSING_BRACKETS = ')]}';
+const DECIMAL_COMMA = /(?:0|(?<=\d)),\d/y;
 const VARIABLE = /(?:(?<=^|·) *\d*[nmxyz](?=[A-Z( ]|h2o)|(?<=[)\]])[nmxyz]$|(?<=^CnH2)n)/y;
 
 function findBracketError(text: string, offset: number): NotationError | null {
@@ -39,6 +40,10 @@ export function createFormulaError(text: string, index: number, offset: number):
   const bracketError = findBracketError(text, offset);
   if (bracketError) {
     return bracketError;
+  }
+  if (matchAt(DECIMAL_COMMA, text, index)) {
+    const commaRange = createRange(offset + text.indexOf(',', index));
+    return new NotationError('unexpected_character', commaRange, createEdits(commaRange, ['.']));
   }
   if (character === '0' || /^\d*0\d*$/.test(text)) {
     const zeroRange = createRange(offset + text.indexOf('0', index));

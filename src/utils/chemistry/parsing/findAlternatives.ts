@@ -8,6 +8,7 @@ import type { Term, TermText } from './types';
 
 const WORD = /^[a-z].{2}|[a-z]{4}/;
 const PHRASE = /^[a-z]{4,}(?: [a-z]+)+$/i;
+const INNER_STATE = /\((?:s|l|g|aq)\)(?= *\d*[A-Z([])/;
 // Recasing would turn the note in NaCl(cr) into chromium.
 const TRAILING_NOTE = /(?<=[A-Z].*)\([a-z. ]+\)$/;
 /** A capital after the first letter, among small ones, is not the keyboard's doing. */
@@ -17,7 +18,12 @@ export function createNameError({ formulaText, formulaStart }: TermText): Notati
   return new NotationError('unknown_name', createRange(formulaStart, formulaText.length));
 }
 
-function rejectTrailingNote({ formulaText, formulaStart }: TermText): void {
+function rejectLowerCaseLabel({ formulaText, formulaStart }: TermText): void {
+  const state = INNER_STATE.exec(formulaText);
+  if (state) {
+    const range = createRange(formulaStart + state.index, state[0].length);
+    throw new NotationError('missing_plus', range, createEdits(range, [`${state[0]} + `]));
+  }
   const note = TRAILING_NOTE.exec(formulaText);
   if (note) {
     const range = createRange(formulaStart + note.index, note[0].length);
@@ -48,7 +54,7 @@ export function findAlternatives(text: TermText, catalog: Catalog): Term[] {
   if (asTyped.errorCause !== 'unknown_symbol') {
     throw asTyped;
   }
-  rejectTrailingNote(text);
+  rejectLowerCaseLabel(text);
   if (terms.length > 0) {
     return terms;
   }

@@ -1,7 +1,7 @@
 import type { SourceRange } from '../types';
 import { createEdits, createRange, NotationError } from './NotationError';
 
-const ARROW = /→|<[-=]*>|-+>|=*>/g;
+const ARROW = /→|<[-=]*>|(?:(?<= )-+ |=+ |-+|=*)>+/g;
 const EQUALS_SIGN = /=+/g;
 
 function findRanges(text: string, pattern: RegExp): SourceRange[] {

@@ -55,6 +55,10 @@ describe('names', () => {
   });
 });
 
+test.each(['- >', '= >', '->>', '<-->', '=='])('reads %s as an arrow', arrow => {
+  expect(getBalancedText(`N2 + H2 ${arrow} NH3`)).toBe('N2 + 3H2 → 2NH3');
+});
+
 describe('dashes before the arrow', () => {
   test.each(['Ba^2+ + SO4^2->BaSO4', 'Ba^2+ + SO4^2-->BaSO4', 'Ba++ + SO4--->BaSO4'])(
     'finds the charge in %s',

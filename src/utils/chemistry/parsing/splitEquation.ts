@@ -8,7 +8,7 @@ import type { TermText } from './types';
 
 const ITEM_NUMBER =
   / *(?:(?:Q?\d+[a-z]?|[a-z]|[ivx]+)(?:\.?\) *|[.:] +)|\d+\.(?=[A-Z_])|[A-Z][.)] +|\((?:\d+|[A-Za-z]|[ivx]+)\) +|[•·*-] +)(?=[\w([?□☐])/y;
-const ENERGY_TERM = /^(?:[Hh]eat|HEAT|[Ee]nergy|ENERGY|(?:[Ss]un)?light|Light|Δ|hv)$/;
+const ENERGY_TERM = /^(?:[Hh]eat(?: energy)?|HEAT|[Ee]nergy|ENERGY|(?:[Ss]un)?light|Light|Δ|hv)$/;
 
 /** The range of text without a leading item number and a final period. */
 export function findContentRange(text: string): SourceRange {
