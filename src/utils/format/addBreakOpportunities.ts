@@ -1,4 +1,4 @@
-const ZERO_WIDTH_SPACE = '\u200b';
+export const ZERO_WIDTH_SPACE = '\u200b';
 /** A shorter word fits on a line of a list row at 320 pt. */
 const LONG_WORD = /[a-z]{17,}/gi;
 const MORPHEME_END =

@@ -37,10 +37,10 @@ function highlightMatches(text: string, query: string, variant: TextVariant): Re
   return splitAtMatches(text, query).map((segment, index) =>
     segment.isMatch ? (
       <AppText key={index} variant={variant} color="accent">
-        {addBreakOpportunities(segment.text)}
+        {segment.text}
       </AppText>
     ) : (
-      addBreakOpportunities(segment.text)
+      segment.text
     ),
   );
 }
@@ -55,7 +55,8 @@ export function SubstanceRow({
   const styles = useStyles();
   const stateColors = STATE_COLORS[useScheme()];
   const { width, fontScale } = useWindowDimensions();
-  const { name, formula, stateAt25C } = substance;
+  const { formula, stateAt25C } = substance;
+  const name = addBreakOpportunities(substance.name);
   const molarMass = formatSignificant(substance.molarMass, useAppSelector(selectSigFigs));
   const alias = findMatchedAlias(substance, query);
 

@@ -13,6 +13,7 @@ test.each([
 
 test.each([
   ['Ethyl methyl ether', 'eth', ['Eth', 'eth']],
+  ['Dichloro\u200bdifluoro\u200bmethane', 'chlorodi', ['chloro\u200bdi']],
   ['Chlorobenzene', 'benzene', ['benzene']],
   ['Copper(II) sulfate', 'sulf (copper', ['Copper', 'sulf']],
 ])('highlights in %s the words of %s', (text, query, expected) => {

@@ -1,3 +1,4 @@
+import { ZERO_WIDTH_SPACE } from '../../format/addBreakOpportunities';
 import { getNameKey, splitNameWords } from '../nameKeys';
 import type { Substance } from '../types';
 import { canMatchInsideWord } from './matchNames';
@@ -7,6 +8,7 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const OPTIONAL_BREAK = `${ZERO_WIDTH_SPACE}?`;
 const MIN_HIGHLIGHT_LENGTH = 2;
 
 function matchesWords(name: string, words: string[]): boolean {
@@ -37,7 +39,7 @@ export function splitAtMatches(text: string, query: string): TextSegment[] {
   const alternatives = (query.match(/[a-z]+/gi) ?? [])
     .filter(word => word.length >= MIN_HIGHLIGHT_LENGTH)
     .sort((left, right) => right.length - left.length)
-    .map(word => (canMatchInsideWord(word) ? word : `\\b${word}`));
+    .map(word => (canMatchInsideWord(word) ? '' : '\\b') + word.split('').join(OPTIONAL_BREAK));
   if (alternatives.length === 0) {
     return [{ text, isMatch: false }];
   }

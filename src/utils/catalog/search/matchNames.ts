@@ -87,7 +87,8 @@ export function matchNames(
   catalog: Catalog,
 ): PartialMatch[] {
   const typedWords = splitNameWords(query);
-  if (typedWords.length === 0) {
+  // The charge of "Fe3+" is not punctuation to be ignored.
+  if (typedWords.length === 0 || /\w\+$/.test(query)) {
     return [];
   }
   const variants = COMPACT_CODE.test(query)

@@ -84,7 +84,7 @@ test('a scope yields matches that rank beyond the limit in the whole catalog', (
   expect(gases).toEqual(expect.arrayContaining(results));
 });
 
-test.each(['', 'e', '  ', '--', '💧💧', 'water '.repeat(10_000)])(
+test.each(['', 'e', '  ', '--', 'Fe3+', '💧💧', 'water '.repeat(10_000)])(
   'finds nothing for input %#',
   query => {
     expect(searchNames(query)).toEqual([]);
