@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, fillField, openTab, pressButton, renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  submitEquation,
+} from '../../../test/renderApp';
 import { SEARCH_DELAY_MS } from './list/useSearchQuery';
 
 async function openDetail(query, buttonName = new RegExp(`^${query},`)) {
@@ -78,4 +85,13 @@ test('"Use in equation" adds the formula to what is typed on Balance', async () 
   await pressButton('Use in equation');
 
   expect(screen.getByLabelText('Equation')).toHaveDisplayValue('O2 + C2H5OH');
+});
+
+test('"Use in equation" keeps the isomer that was shown', async () => {
+  await openDetail('Fructose');
+  await pressButton('Use in equation');
+
+  await submitEquation('C6H12O6 + O2 -> CO2 + H2O');
+
+  expect(screen.getByRole('button', { name: /^C6H12O6, Fructose,/ })).toBeVisible();
 });
