@@ -54,6 +54,8 @@ export function formatRowError(error: RowError, isSolution: boolean): string {
         : 'This volume needs a density. Add one in Options, or choose another unit.';
     case 'mass_too_large':
       return `This is more than ${formatTypedQuantity({ value: MAX_MASS_G, unit: 'g' })}. Enter a smaller amount.`;
+    case 'amount_given_twice':
+      return 'The solution volume or sample mass in Options gives an amount too. Clear one of them.';
     case 'purity_with_concentration':
       return 'Enter either a concentration or a purity, not both.';
   }

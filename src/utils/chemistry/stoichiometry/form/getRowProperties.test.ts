@@ -52,3 +52,22 @@ test.each([
 ])('for a volume of the first species of %s, isVolumeAmbiguous is %p', (inputText, expected) => {
   expect(getProperties(inputText, { amount: '1 L' }).isVolumeAmbiguous).toBe(expected);
 });
+
+test.each([
+  ['HCl -> H2 + Cl2', '37 %', 'aqueous'],
+  ['NH3 -> H2 + N2', '25 %', 'aqueous'],
+  ['H2SO4 -> H2O + SO3', '20 %', 'aqueous'],
+  ['H2SO4 -> H2O + SO3', '98 %', 'liquid'],
+  ['NH3(g) -> H2 + N2', '25 %', 'gas'],
+  ['O2 -> O3', '21 %', 'gas'],
+  ['C6H5COOH -> C6H6 + CO2', '80 %', 'solid'],
+])('the first species of %s at a purity of %s is %s', (inputText, purity, state) => {
+  expect(getProperties(inputText, { purity }).state).toBe(state);
+});
+
+test.each([
+  ['40 %', null],
+  ['99.5 %', 0.7893],
+])('ethanol at a purity of %s has the catalog density %p', (purity, expected) => {
+  expect(getProperties('C2H5OH -> C2H4 + H2O', { purity }).catalogDensityGPerMl).toBe(expected);
+});

@@ -1,10 +1,12 @@
 import { parsePositiveNumber, type NumberError } from '../parseNumber';
 import type { StoichiometryRow } from '../types';
-import { convertToBaseUnit, type Quantity } from '../units';
+import { convertToBaseUnit } from '../units';
 import { getRowProperties, type FormRow } from './getRowProperties';
 import {
   findAmountField,
   isFilled,
+  listAmountFields,
+  readQuantity,
   ROW_FIELD_NAMES,
   type FieldEntry,
   type RowFieldName,
@@ -13,7 +15,12 @@ import {
 export type RowError = { field: RowFieldName } & (
   | { kind: 'invalid_number'; cause: NumberError }
   | {
-      kind: 'ambiguous_volume' | 'no_volume_basis' | 'mass_too_large' | 'purity_with_concentration';
+      kind:
+        | 'ambiguous_volume'
+        | 'no_volume_basis'
+        | 'mass_too_large'
+        | 'purity_with_concentration'
+        | 'amount_given_twice';
     }
 );
 
@@ -21,15 +28,6 @@ export type RowError = { field: RowFieldName } & (
 export function findNumberError(field: FieldEntry): NumberError | null {
   const result = parsePositiveNumber(field.text, field.unit);
   return result.ok || !isFilled(field) ? null : result.error;
-}
-
-/** Returns undefined for a blank or invalid field. */
-export function readQuantity<Unit extends string>({
-  text,
-  unit,
-}: FieldEntry<Unit>): Quantity<Unit> | undefined {
-  const result = parsePositiveNumber(text, unit);
-  return result.ok ? { value: result.value, unit } : undefined;
 }
 
 export function findRowErrors(row: FormRow): RowError[] {
@@ -41,7 +39,9 @@ export function findRowErrors(row: FormRow): RowError[] {
   if (isFilled(fields.concentration) && isFilled(fields.purity)) {
     errors.push({ field: 'purity', kind: 'purity_with_concentration' });
   }
-  if (isFilled(fields.amount) && getRowProperties(row).isVolumeAmbiguous) {
+  if (listAmountFields(row.entry).length > 1) {
+    errors.push({ field: 'amount', kind: 'amount_given_twice' });
+  } else if (isFilled(fields.amount) && getRowProperties(row).isVolumeAmbiguous) {
     errors.push({ field: 'amount', kind: 'ambiguous_volume' });
   }
   return errors;

@@ -1,6 +1,7 @@
 import type { PhysicalState } from '../../../catalog/types';
+import { parsePositiveNumber } from '../parseNumber';
 import type { RowUnit } from '../types';
-import type { AmountUnit, ConcentrationUnit, MassUnit, VolumeUnit } from '../units';
+import type { AmountUnit, ConcentrationUnit, MassUnit, Quantity, VolumeUnit } from '../units';
 
 export type KnownState = Exclude<PhysicalState, 'unknown'>;
 
@@ -43,22 +44,36 @@ export const EMPTY_ROW_ENTRY: RowEntry = {
 
 export const ROW_FIELD_NAMES = Object.keys(EMPTY_ROW_ENTRY.fields) as RowFieldName[];
 
+const AMOUNT_FIELD_NAMES = ['amount', 'solutionVolume', 'sampleMass'] as const;
+
+type AmountFieldName = (typeof AMOUNT_FIELD_NAMES)[number];
+
 export function isFilled(field: FieldEntry): boolean {
   return field.text.trim() !== '';
 }
 
+/** Returns undefined for a blank or invalid field. */
+export function readQuantity<Unit extends string>({
+  text,
+  unit,
+}: FieldEntry<Unit>): Quantity<Unit> | undefined {
+  const result = parsePositiveNumber(text, unit);
+  return result.ok ? { value: result.value, unit } : undefined;
+}
+
 /**
- * Returns the field that says how much of the substance there is, or null. A solution's volume does
- * once its concentration is known, and a sample's mass once its purity is.
+ * The fields that say how much of the substance there is. A solution's volume does once its
+ * concentration is known, and a sample's mass once its purity is.
  */
-export function findAmountField({
-  fields,
-}: RowEntry): 'amount' | 'solutionVolume' | 'sampleMass' | null {
-  if (isFilled(fields.amount)) {
-    return 'amount';
-  }
-  if (isFilled(fields.solutionVolume) && isFilled(fields.concentration)) {
-    return 'solutionVolume';
-  }
-  return isFilled(fields.sampleMass) && isFilled(fields.purity) ? 'sampleMass' : null;
+export function listAmountFields({ fields }: RowEntry): AmountFieldName[] {
+  const isComplete: Record<AmountFieldName, boolean> = {
+    amount: isFilled(fields.amount),
+    solutionVolume: isFilled(fields.solutionVolume) && isFilled(fields.concentration),
+    sampleMass: isFilled(fields.sampleMass) && isFilled(fields.purity),
+  };
+  return AMOUNT_FIELD_NAMES.filter(name => isComplete[name]);
+}
+
+export function findAmountField(entry: RowEntry): AmountFieldName | null {
+  return listAmountFields(entry)[0] ?? null;
 }

@@ -35,3 +35,23 @@ test.each([
 ])('reports %s on its row', (kind, fields) => {
   expect(solveEntries({ NaOH: fields }).error.errorsByRow).toMatchObject([[], [{ kind }], [], []]);
 });
+
+test('37% hydrochloric acid is measured out as a liquid', () => {
+  const form = createStoichiometryForm('Zn + HCl -> ZnCl2 + H2', {
+    Zn: { amount: '10 g' },
+    HCl: { purity: '37 %', density: '1.19 g/mL' },
+  });
+
+  expect(solveForm(form).solution.rows[1].result.suppliedAmounts.volumeL).toBeCloseTo(0.02533, 5);
+});
+
+test.each([
+  { amount: '1 g', concentration: '1 mol/L', solutionVolume: '100 mL' },
+  { amount: '1 g', purity: '50 %', sampleMass: '10 g' },
+])('a row with %j is refused, because it gives two amounts', fields => {
+  const form = createStoichiometryForm('NaOH + HCl -> NaCl + H2O', { NaOH: fields });
+
+  expect(solveForm(form).error.errorsByRow[0]).toEqual([
+    { field: 'amount', kind: 'amount_given_twice' },
+  ]);
+});

@@ -8,8 +8,8 @@ import type { GasConditions } from '../gasConditions';
 import type { ResultRow, Stoichiometry, StoichiometryError, StoichiometryRow } from '../types';
 import type { FormRow } from './getRowProperties';
 import type { ConditionsResult } from './readCustomConditions';
-import { findNumberError, findRowErrors, readQuantity, readRow, type RowError } from './readRow';
-import type { FieldEntry } from './rowEntry';
+import { findNumberError, findRowErrors, readRow, type RowError } from './readRow';
+import { readQuantity, type FieldEntry } from './rowEntry';
 
 export interface StoichiometryForm {
   rows: FormRow[];
