@@ -10,19 +10,21 @@ const KJ_PER_MOL_PER_EV = 96.485;
 const IUPAC_NAMES: Record<string, string> = { Al: 'Aluminium', Cs: 'Caesium' };
 /** Radioactive, but with a characteristic terrestrial isotopic composition. */
 const RADIOELEMENTS_WITH_STANDARD_WEIGHT = ['Th', 'Pa', 'U'];
-/** The listed affinities are early estimates that later measurements contradict severalfold. */
-const SUPERSEDED_AFFINITIES = ['Pr', 'Nd', 'Eu', 'Tb', 'Dy', 'Tm', 'Hf'];
+/** The listed affinities are early figures or bounds that later work disputes severalfold. */
+const DISPUTED_AFFINITIES = ['Pr', 'Nd', 'Eu', 'Tb', 'Dy', 'Tm', 'Hf'];
 /** From polonium on, the listed affinities are calculated. */
 const LAST_MEASURED_AFFINITY_ATOMIC_NUMBER = 83;
 /** From rutherfordium on, the listed ionization energies are calculated. */
 const LAST_MEASURED_IONIZATION_ATOMIC_NUMBER = 103;
-/** mendeleev lists the year of isolation, announcement or recognition; PubChem's is used. */
-const MISDATED_DISCOVERIES = ['Nd', 'Am', 'Nh'];
+/** mendeleev's year is not that of the first identification; PubChem's is used. */
+const MISDATED_DISCOVERIES = ['He', 'Co', 'Se', 'Y', 'Nd', 'Os', 'Ir', 'Rn', 'Am', 'Fm', 'Nh'];
+/** PubChem's mass number is used: mendeleev's own half-lives show it to be the longest-lived. */
+const OUTDATED_MASS_NUMBERS = ['Lr', 'Sg', 'Bh', 'Mt', 'Rg', 'Mc'];
 
 function getElectronAffinity(source: MendeleevElement): number | null {
   const { symbol, atomicNumber, electronAffinityEv } = source;
   const isMeasured =
-    atomicNumber <= LAST_MEASURED_AFFINITY_ATOMIC_NUMBER && !SUPERSEDED_AFFINITIES.includes(symbol);
+    atomicNumber <= LAST_MEASURED_AFFINITY_ATOMIC_NUMBER && !DISPUTED_AFFINITIES.includes(symbol);
   // A negative affinity means that no stable anion exists.
   return isMeasured && electronAffinityEv !== null && electronAffinityEv > 0
     ? roundToDecimals(electronAffinityEv * KJ_PER_MOL_PER_EV, 1)
@@ -65,12 +67,15 @@ export function buildElement(source: MendeleevElement): Element {
   const pubChemElement = pubChemElements[atomicNumber - 1];
   const hasStandardAtomicWeight =
     !source.isRadioactive || RADIOELEMENTS_WITH_STANDARD_WEIGHT.includes(symbol);
+  const massNumber = Math.round(
+    OUTDATED_MASS_NUMBERS.includes(symbol) ? pubChemElement.atomicMass : atomicWeight,
+  );
   const electronConfiguration = normalizeConfiguration(source.configuration);
   return {
     atomicNumber,
     symbol,
     name: IUPAC_NAMES[symbol] ?? source.name,
-    atomicMass: hasStandardAtomicWeight ? atomicWeight : Math.round(atomicWeight),
+    atomicMass: hasStandardAtomicWeight ? atomicWeight : massNumber,
     hasStandardAtomicWeight,
     electronegativity: pubChemElement.electronegativity,
     electronAffinity: getElectronAffinity(source),

@@ -25,6 +25,7 @@ test.each([
 
 test.each([
   ['CH3CH2OH', 'ethanol'],
+  ['CH3CHO', 'acetaldehyde'],
   ['HOCH2CH3', 'ethanol'],
   ['CH3OCH3', 'dimethyl ether'],
   ['(CH3)2O', 'dimethyl ether'],
@@ -52,12 +53,15 @@ test.each([
   expect(identify(formula).substance).toBe(getSubstance(name));
 });
 
-test.each(['C9H12O', 'C4H9OH', 'C6H4(OH)2'])('%s leaves the choice open', formula => {
-  const { substance, candidates } = identify(formula);
+test.each(['C9H12O', 'C2H4O', 'C2H8N2', 'C4H9OH', 'C6H4(OH)2'])(
+  '%s leaves the choice open',
+  formula => {
+    const { substance, candidates } = identify(formula);
 
-  expect(substance).toBeNull();
-  expect(candidates.length).toBeGreaterThan(1);
-});
+    expect(substance).toBeNull();
+    expect(candidates.length).toBeGreaterThan(1);
+  },
+);
 
 test('a structure that the catalog lacks is not taken for its isomer', () => {
   expect(identify('CH2=CHOH').substance).not.toBe(getSubstance('acetaldehyde'));
