@@ -7,4 +7,15 @@ import { createBrowserServices } from './createBrowserServices';
 // listener. The Escape key closes an open sheet instead.
 BackHandler.addEventListener = () => ({ remove: () => {} });
 
+// Chromium treats a fast drag as a fling even where touch-action is none, and drops the next tap.
+document.addEventListener(
+  'touchmove',
+  event => {
+    if ((event.target as Element).closest('[style*="touch-action: none"]')) {
+      event.preventDefault();
+    }
+  },
+  { passive: false },
+);
+
 createRoot(document.getElementById('root')!).render(<App services={createBrowserServices()} />);
