@@ -43,7 +43,7 @@ module.exports = {
     ),
     forbidImport(
       'picker-library-in-one-component',
-      { pathNot: '^src/screens/components/SelectField\\.tsx$' },
+      { pathNot: '^src/screens/components/OptionPicker\\.tsx$' },
       { path: '^node_modules/react-native-dropdown-picker/' },
     ),
   ],

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, useColors } from '../theme';
+import { SPACING, TOUCH_TARGET_SIZE, useColors, useIsCompactHeight } from '../theme';
 
 const ANIMATION_DURATION_MS = 200;
 /** A backdrop that fades out for longer than this flickers as the modal unmounts. */
@@ -28,11 +28,20 @@ export function Overlay({
   onHidden = () => {},
   alignment,
   children,
-}: OverlayProps & { alignment: 'bottom' | 'center' }): ReactElement {
+}: OverlayProps & { alignment: 'bottom' | 'center' }): ReactElement | null {
   const colors = useColors();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const topMargin = useIsCompactHeight() ? SPACING.md : TOUCH_TARGET_SIZE;
   const durationMs = useReducedMotion() ? MINIMUM_DURATION_MS : ANIMATION_DURATION_MS;
+  // Most overlays on a screen are never opened, so none mounts before it is.
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  if (!hasOpened) {
+    return null;
+  }
 
   return (
     <Modal
@@ -58,7 +67,7 @@ export function Overlay({
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           <View
             onAccessibilityEscape={onClose}
-            style={[styles.layer, styles[alignment], { paddingTop: insets.top + SPACING.md }]}
+            style={[styles.layer, styles[alignment], { paddingTop: insets.top + topMargin }]}
           >
             {children}
           </View>

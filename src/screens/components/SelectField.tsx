@@ -1,18 +1,28 @@
 import { useId, useState, type ReactElement } from 'react';
-import { Keyboard, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import DropDownPicker from 'react-native-dropdown-picker';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, MAX_SHEET_WIDTH, PRESSED_OPACITY, RADII, SPACING } from '../theme';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createThemedStyles,
+  RADII,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { OptionRow } from './OptionRow';
-import { SELECT_VARIANTS, useSelectTriggerStyles, type SelectVariant } from './selectVariants';
-import { SheetTitle } from './SheetTitle';
+import { OptionPicker, type SelectOption } from './OptionPicker';
+import { Touchable } from './Touchable';
 
-export interface SelectOption<Value extends string> {
-  value: Value;
-  label: string;
-  description?: string;
-}
+export type { SelectOption };
+
+const TAG_HEIGHT = 24;
+
+/** A chip stands alone, a unit ends a text field, and a tag annotates a row. */
+const VARIANTS = {
+  chip: { text: 'bodyMedium', color: 'text', hitSlop: 0 },
+  unit: { text: 'strong', color: 'accent', hitSlop: 0 },
+  tag: { text: 'label', color: 'textSecondary', hitSlop: (TOUCH_TARGET_SIZE - TAG_HEIGHT) / 2 },
+} satisfies Record<string, { text: TextVariant; color: ColorName; hitSlop: number }>;
 
 interface SelectFieldProps<Value extends string> {
   /** The accessible name of the trigger. */
@@ -24,14 +34,10 @@ interface SelectFieldProps<Value extends string> {
   onChange: (value: Value) => void;
   /** The trigger's text while value is null. */
   placeholder?: string;
-  variant?: SelectVariant;
+  variant?: keyof typeof VARIANTS;
   style?: StyleProp<ViewStyle>;
 }
 
-/**
- * The picker's inline list renders under later rows, so it uses its modal list, styled as a sheet:
- * the list fills the window, and its header is the backdrop and the title.
- */
 export function SelectField<Value extends string>({
   label,
   title = label,
@@ -43,113 +49,65 @@ export function SelectField<Value extends string>({
   style,
 }: SelectFieldProps<Value>): ReactElement {
   const styles = useStyles();
-  const triggerStyles = useSelectTriggerStyles();
-  const insets = useSafeAreaInsets();
-  const [isOpen, setIsOpen] = useState(false);
   const listId = useId();
-  const popupAttributes = { 'aria-expanded': isOpen, 'aria-controls': listId };
-  const { arrowColor, hitSlop } = SELECT_VARIANTS[variant];
-  const closeList = (): void => setIsOpen(false);
-  const renderArrow = (): ReactElement => <Icon name="menu-down" color={arrowColor} size={18} />;
+  const [isOpen, setIsOpen] = useState(false);
+  const { text, color, hitSlop } = VARIANTS[variant];
+  const valueText = options.find(option => option.value === value)?.label ?? placeholder;
 
-  function renderOption({ item }: { item: SelectOption<Value> }): ReactElement {
-    return (
-      <View style={[styles.sheet, styles.option]}>
-        <OptionRow
-          label={item.label}
-          description={item.description}
-          isSelected={item.value === value}
-          onPress={() => {
-            closeList();
-            onChange(item.value);
-          }}
-        />
-      </View>
-    );
-  }
-
+  // The picker mounts only while open: it is slow to mount, and a screen can have two dozen fields.
   return (
-    <DropDownPicker<Value>
-      items={options}
-      value={value}
-      setValue={getValue => onChange(getValue(value))}
-      open={isOpen}
-      setOpen={setIsOpen}
-      onOpen={Keyboard.dismiss}
-      placeholder={placeholder}
-      listMode="MODAL"
-      dropDownDirection="BOTTOM"
-      zIndex={0}
-      disableBorderRadius={false}
-      props={{
-        accessibilityRole: 'combobox',
-        ...popupAttributes,
-        'aria-label': label,
-        accessibilityValue: { text: options.find(option => option.value === value)?.label },
-        activeOpacity: PRESSED_OPACITY,
-        hitSlop,
-      }}
-      containerStyle={[triggerStyles.container, style]}
-      style={[triggerStyles.trigger, triggerStyles[variant]]}
-      textStyle={[triggerStyles.text, triggerStyles[`${variant}Text`]]}
-      arrowIconContainerStyle={triggerStyles.arrow}
-      ArrowDownIconComponent={renderArrow}
-      ArrowUpIconComponent={renderArrow}
-      CloseIconComponent={() => <View />}
-      searchContainerStyle={styles.hidden}
-      modalContentContainerStyle={styles.backdrop}
-      modalProps={{
-        'aria-label': title,
-        transparent: true,
-        animationType: 'fade',
-        presentationStyle: 'overFullScreen',
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-        supportedOrientations: ['portrait', 'landscape'],
-      }}
-      flatListProps={{
-        renderItem: renderOption as () => ReactElement,
-        id: listId,
-        bounces: false,
-        style: styles.list,
-        contentContainerStyle: styles.fill,
-        ListHeaderComponentStyle: styles.fill,
-        ListHeaderComponent: (
-          <>
-            <Pressable
-              role="button"
-              aria-label="Dismiss"
-              onPress={closeList}
-              style={[styles.fill, { minHeight: insets.top + SPACING.md }]}
-            />
-            <View style={[styles.sheet, styles.sheetTop]}>
-              <SheetTitle title={title} onClose={closeList} />
-            </View>
-          </>
-        ),
-        ListFooterComponent: (
-          <View style={[styles.sheet, { height: insets.bottom + SPACING.md }]} />
-        ),
-      }}
-    />
+    <>
+      <Touchable
+        role="combobox"
+        label={label}
+        aria-expanded={isOpen}
+        aria-controls={listId}
+        accessibilityValue={{ text: valueText }}
+        hitSlop={hitSlop}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+        style={[styles.trigger, styles[variant], style]}
+      >
+        <AppText variant={text} color={color} style={styles.text}>
+          {valueText}
+        </AppText>
+        <Icon name="menu-down" color={color} size={18} />
+      </Touchable>
+      {isOpen && (
+        <OptionPicker
+          id={listId}
+          onClose={() => setIsOpen(false)}
+          {...{ title, options, value, onChange }}
+        />
+      )}
+    </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  hidden: { display: 'none' },
-  fill: { flexGrow: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
-  list: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  sheet: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
-    backgroundColor: colors.background,
+  trigger: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    borderRadius: RADII.result,
   },
-  sheetTop: {
-    paddingTop: SPACING.sm,
-    borderTopLeftRadius: RADII.result,
-    borderTopRightRadius: RADII.result,
+  text: { flexShrink: 1 },
+  chip: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
-  option: { paddingHorizontal: SPACING.xs },
+  unit: { minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.xs },
+  tag: {
+    minHeight: TAG_HEIGHT,
+    paddingLeft: 10,
+    paddingRight: 2,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

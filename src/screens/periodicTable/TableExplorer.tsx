@@ -1,10 +1,11 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCatalog } from '../../store/hooks';
 import { searchElements } from '../../utils/catalog';
 import type { Element } from '../../utils/catalog/types';
+import { Deferred } from '../components/Deferred';
 import { createThemedStyles, SPACING } from '../theme';
 import type { Coloring } from './coloring/types';
 import { ElementGrid } from './grid/ElementGrid';
@@ -42,9 +43,6 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
   );
   const tableZoom = useTableZoom(layout);
   const { camera, committedZoom, isPanning } = tableZoom;
-
-  // The first frame has only the table; the panel mounts in a background render after it.
-  const isPanelMounted = useDeferredValue(true, false);
 
   const matches = useMemo(
     () => (query?.trim() ? searchElements(query, elements) : null),
@@ -95,9 +93,9 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
         <ZoomBar coloring={coloring} layout={layout} tableZoom={tableZoom} />
       ) : (
         <Animated.View style={[styles.panel, panelPosition, panelFade]}>
-          {isPanelMounted && (
+          <Deferred>
             <TablePanel {...props} matches={matches} onZoomIn={tableZoom.zoomIn} />
-          )}
+          </Deferred>
         </Animated.View>
       )}
     </View>

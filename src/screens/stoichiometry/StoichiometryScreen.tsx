@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { selectCurrentEquation } from '../../store/equationSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { formatEquation } from '../../utils/format/formatEquation';
@@ -11,7 +11,12 @@ import { Calculator } from './Calculator';
 export function StoichiometryScreen(): ReactElement {
   const equation = useAppSelector(selectCurrentEquation);
   const openTab = useOpenTab();
+  // A new equation comes from another tab, whose tap must not wait for this one's rows.
+  const isPending = useDeferredValue(equation) !== equation;
 
+  if (isPending) {
+    return <Screen title="Stoichiometry" />;
+  }
   if (equation) {
     // The key starts another equation at the top, with its sheets closed.
     return <Calculator key={formatEquation(equation)} equation={equation} />;

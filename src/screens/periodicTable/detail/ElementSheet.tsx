@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../../store/hooks';
 import type { Element } from '../../../utils/catalog/types';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppNavigation } from '../../components/useAppNavigation';
@@ -18,19 +19,6 @@ interface ElementSheetProps {
   isVisible: boolean;
   onSelect: (element: Element) => void;
   onClose: () => void;
-}
-
-/** These start below the visible part of the sheet, so they mount after its first frame. */
-function LowerCards({ element }: { element: Element }): ReactElement {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted ? (
-    <>
-      <AtomCard element={element} />
-      <IsotopeCard element={element} />
-    </>
-  ) : (
-    <View style={styles.lowerCardsSpacer} />
-  );
 }
 
 export function ElementSheet({
@@ -86,15 +74,18 @@ export function ElementSheet({
       footer={footer}
     >
       <KeyFigures element={element} />
-      <ElectronCard element={element} />
-      <SubstanceCard element={element} />
-      <LowerCards element={element} />
+      <Deferred fallback={<View style={styles.lowerCardsSpacer} />}>
+        <ElectronCard element={element} />
+        <SubstanceCard element={element} />
+        <AtomCard element={element} />
+        <IsotopeCard element={element} />
+      </Deferred>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  lowerCardsSpacer: { height: 280 },
+  lowerCardsSpacer: { height: 640 },
   footer: { flexDirection: 'row', gap: SPACING.sm },
   substancesButton: { flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   compactButton: { minHeight: 0 },
