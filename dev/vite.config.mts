@@ -12,6 +12,8 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     define,
     plugins: [createWorkletsPlugin()],
+    // JSON.parse reads the catalog several times faster than a JavaScript literal is compiled.
+    json: { stringify: true, namedExports: false },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
