@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useCatalog } from '../../store/hooks';
 import { suggestRereading, type BalanceSuccess } from '../../utils/chemistry';
 import { formatCoefficientCheck } from '../../utils/format/formatBalanceResult';
+import { Deferred } from '../components/Deferred';
 import { Notice } from '../components/Notice';
 import { AtomCheckCard } from './AtomCheckCard';
 import { EnthalpyCard } from './enthalpy/EnthalpyCard';
@@ -47,9 +48,11 @@ export const BalanceResult = memo(function BalanceResult({
           {...formatCoefficientCheck(coefficientCheck)}
         />
       )}
-      <AtomCheckCard equation={equation} />
-      <MolarMassCard equation={equation} />
-      <EnthalpyCard equation={equation} />
+      <Deferred>
+        <AtomCheckCard equation={equation} />
+        <MolarMassCard equation={equation} />
+        <EnthalpyCard equation={equation} />
+      </Deferred>
     </>
   );
 });

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SETTINGS_ROUTE_NAMES } from '../routes';
 import { SPACING, useIsCompactHeight } from '../theme';
@@ -15,7 +15,10 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  actions,
+}: ScreenHeaderProps): ReactElement {
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
   const isCompact = useIsCompactHeight();
@@ -52,7 +55,7 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useCatalog } from '../../store/hooks';
 import { addToEquation } from '../../store/substanceThunks';
 import { Button } from '../components/Button';
+import { Deferred } from '../components/Deferred';
 import { Screen } from '../components/Screen';
 import { useOpenTab } from '../components/useAppNavigation';
 import type { TabStackScreenProps } from '../routes';
@@ -33,37 +34,39 @@ export function SubstanceDetailScreen({
     <Screen title="Substance">
       <IdentityCard formula={formula} substance={substance} candidateCount={candidates.length} />
       <PropertyTiles molarMass={formula.molarMass} substance={substance} />
-      {substance && <PhaseCard properties={substance} />}
-      {hasAtoms && <CompositionCard formula={formula} />}
-      <View style={styles.actions}>
-        <Button
-          label="Use in equation"
-          icon="scale-balance"
-          onPress={() => {
-            dispatch(addToEquation(formula, substance));
-            openTab('Balance');
-          }}
-          style={styles.action}
-        />
-        {hasAtoms && (
+      <Deferred>
+        {substance && <PhaseCard properties={substance} />}
+        {hasAtoms && <CompositionCard formula={formula} />}
+        <View style={styles.actions}>
           <Button
-            label="Amounts and solutions"
-            icon="beaker-outline"
-            variant="tonal"
-            onPress={() => navigation.navigate('Amounts', reference)}
+            label="Use in equation"
+            icon="scale-balance"
+            onPress={() => {
+              dispatch(addToEquation(formula, substance));
+              openTab('Balance');
+            }}
             style={styles.action}
           />
+          {hasAtoms && (
+            <Button
+              label="Amounts and solutions"
+              icon="beaker-outline"
+              variant="tonal"
+              onPress={() => navigation.navigate('Amounts', reference)}
+              style={styles.action}
+            />
+          )}
+        </View>
+        {substance ? (
+          <>
+            <ThermochemistryCard substance={substance} />
+            <NamesCard substance={substance} />
+          </>
+        ) : (
+          <IsomerLinks candidates={candidates} />
         )}
-      </View>
-      {substance ? (
-        <>
-          <ThermochemistryCard substance={substance} />
-          <NamesCard substance={substance} />
-        </>
-      ) : (
-        <IsomerLinks candidates={candidates} />
-      )}
-      <SourcesCard sources={substance?.sources ?? {}} />
+        <SourcesCard sources={substance?.sources ?? {}} />
+      </Deferred>
     </Screen>
   );
 }
