@@ -62,7 +62,7 @@ export function OptionPicker<Value extends string>({
       listMode="MODAL"
       dropDownDirection="BOTTOM"
       showArrowIcon={false}
-      style={styles.hidden}
+      props={{ style: styles.hidden }}
       containerStyle={styles.container}
       CloseIconComponent={() => <View />}
       searchContainerStyle={styles.hidden}
