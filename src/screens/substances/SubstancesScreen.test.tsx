@@ -34,7 +34,14 @@ test('asks for a second character before searching', async () => {
   expect(queryRow('Water')).toBeVisible();
 });
 
-test('searches once typing pauses', async () => {
+test('searches at once on a keystroke after a pause', async () => {
+  await fillField('Search substances', 'caffeine');
+
+  expect(queryRow('Caffeine')).toBeVisible();
+});
+
+test('searches once fast typing pauses', async () => {
+  await fillField('Search substances', 'eth');
   await fillField('Search substances', 'caffeine');
   expect(queryRow('Caffeine')).toBeNull();
 

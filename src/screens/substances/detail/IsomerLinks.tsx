@@ -25,7 +25,7 @@ export function IsomerLinks({ candidates }: { candidates: Substance[] }): ReactE
             query=""
             isFirst={index === 0}
             isLast={index === visibleCandidates.length - 1}
-            onPress={() => navigation.push('SubstanceDetail', { substanceId: substance.id })}
+            onOpen={reference => navigation.push('SubstanceDetail', reference)}
           />
         ))}
       </View>

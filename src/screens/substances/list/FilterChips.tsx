@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { SubstanceFilter } from '../../../utils/catalog';
 import { Chip } from '../../components/Chip';
@@ -17,7 +17,10 @@ interface FilterChipsProps {
   onChange: (filter: SubstanceFilter) => void;
 }
 
-export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  filter,
+  onChange,
+}: FilterChipsProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -38,7 +41,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },

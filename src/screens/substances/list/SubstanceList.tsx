@@ -49,7 +49,7 @@ export function SubstanceList({
           query={query}
           isFirst={index === 0}
           isLast={index === substances.length - 1}
-          onPress={() => openDetail({ substanceId: item.id })}
+          onOpen={openDetail}
         />
       )}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
@@ -58,7 +58,9 @@ export function SubstanceList({
           {footerText}
         </AppText>
       }
-      onEndReached={() => setLoadedCount(loadedSubstances.length + PAGE_SIZE)}
+      onEndReached={() =>
+        substances.length > loadedCount && setLoadedCount(loadedCount + PAGE_SIZE)
+      }
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

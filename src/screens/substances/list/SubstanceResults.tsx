@@ -31,7 +31,8 @@ function findUnlistedFormula(query: string, catalog: Catalog): ParsedFormula | n
 }
 
 function formatCount(count: number): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? 'substance' : 'substances'}`;
+  // toLocaleString would load Intl, which takes longer than the search.
+  return `${String(count).replace(/\B(?=\d{3}$)/, ',')} ${count === 1 ? 'substance' : 'substances'}`;
 }
 
 function describeResults(resultCount: number): string {

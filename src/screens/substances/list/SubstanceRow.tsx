@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSigFigs } from '../../../store/settingsSlice';
@@ -11,6 +11,7 @@ import { typesetFormula } from '../../../utils/format/typesetFormula';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import type { SubstanceReference } from '../../routes';
 import {
   createThemedStyles,
   RADII,
@@ -30,7 +31,7 @@ interface SubstanceRowProps {
   /** The rows together form one card. */
   isFirst: boolean;
   isLast: boolean;
-  onPress: () => void;
+  onOpen: (reference: SubstanceReference) => void;
 }
 
 function highlightMatches(text: string, query: string, variant: TextVariant): ReactNode[] {
@@ -45,12 +46,12 @@ function highlightMatches(text: string, query: string, variant: TextVariant): Re
   );
 }
 
-export function SubstanceRow({
+export const SubstanceRow = memo(function SubstanceRow({
   substance,
   query,
   isFirst,
   isLast,
-  onPress,
+  onOpen,
 }: SubstanceRowProps): ReactElement {
   const styles = useStyles();
   const stateColors = STATE_COLORS[useScheme()];
@@ -66,7 +67,7 @@ export function SubstanceRow({
       <Touchable
         label={[name, formula, alias, `${molarMass} g/mol`].filter(Boolean).join(', ')}
         accessibilityHint={stateAt25C === 'unknown' ? undefined : STATE_LABELS[stateAt25C]}
-        onPress={onPress}
+        onPress={() => onOpen({ substanceId: substance.id })}
         style={styles.row}
       >
         <View style={[styles.stateBadge, { backgroundColor: stateColors[stateAt25C] }]}>
@@ -92,7 +93,7 @@ export function SubstanceRow({
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   cell: {

@@ -1,11 +1,15 @@
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../components/useAppNavigation';
 import type { SubstanceReference } from '../../routes';
 
 export function useOpenDetail(): (reference: SubstanceReference) => void {
   const navigation = useAppNavigation();
-  return reference => {
-    Keyboard.dismiss();
-    navigation.navigate('SubstanceDetail', reference);
-  };
+  return useCallback(
+    reference => {
+      Keyboard.dismiss();
+      navigation.navigate('SubstanceDetail', reference);
+    },
+    [navigation],
+  );
 }

@@ -1,13 +1,13 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-/** Short enough to feel immediate, and long enough to skip the lists of a fast typist. */
+/** A keystroke searches at once, unless it follows the previous one within this time. */
 export const SEARCH_DELAY_MS = 80;
 
 interface SearchQuery {
   /** What the field shows. */
   text: string;
-  /** What the list shows. It follows text after a pause. */
+  /** What the list shows. It follows text in a render that a keystroke interrupts. */
   query: string;
   typeText: (text: string) => void;
   /** Sets both at once. */
@@ -17,20 +17,23 @@ interface SearchQuery {
 export function useSearchQuery(): SearchQuery {
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
-  const setQueryAfterPause = useMemo(() => debounce(setQuery, SEARCH_DELAY_MS), []);
-  useEffect(() => setQueryAfterPause.cancel, [setQueryAfterPause]);
+  const setQueryDebounced = useMemo(
+    () => debounce(setQuery, SEARCH_DELAY_MS, { leading: true }),
+    [],
+  );
+  useEffect(() => setQueryDebounced.cancel, [setQueryDebounced]);
 
   const actions = useMemo(() => {
     const typeText = (newText: string): void => {
       setText(newText);
-      setQueryAfterPause(newText.trim());
+      setQueryDebounced(newText.trim());
     };
     const submitText = (newText: string): void => {
       typeText(newText);
-      setQueryAfterPause.flush();
+      setQueryDebounced.flush();
     };
     return { typeText, submitText };
-  }, [setQueryAfterPause]);
+  }, [setQueryDebounced]);
 
-  return { text, query, ...actions };
+  return { text, query: useDeferredValue(query), ...actions };
 }
