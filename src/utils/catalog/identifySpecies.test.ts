@@ -79,6 +79,14 @@ test.each([
   expect(identify('C', { stateLabel }).substance).toBe(getSubstance(name));
 });
 
+test.each([
+  ['P', '(s, red)'],
+  ['Sn', '(s, gray)'],
+  ['CaCO3', '(s, aragonite)'],
+])('%s%s is not taken for the form that the catalog lists', (formula, stateLabel) => {
+  expect(identify(formula, { stateLabel }).substance).toBeNull();
+});
+
 test('a typed name outranks the usual isomer', () => {
   const fructose = getSubstance('fructose');
 

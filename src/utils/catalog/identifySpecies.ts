@@ -65,7 +65,7 @@ function filterCandidates(
   catalog: Catalog,
 ): Substance[] {
   const detail = STATE_LABEL_DETAIL.exec(species.stateLabel ?? '')?.[1];
-  if (detail && candidates.length > 1) {
+  if (detail) {
     const words = splitNameWords(detail);
     return candidates.filter(candidate => hasNameWords(candidate, words));
   }

@@ -19,6 +19,8 @@ const KIND_BY_CAUSE = {
   variable_count: 'syntax',
   unknown_state: 'syntax',
   oxidation_state: 'syntax',
+  mistyped_chlorine: 'syntax',
+  group_abbreviation: 'syntax',
   equation_too_long: 'limit_exceeded',
   formula_too_long: 'limit_exceeded',
   too_many_species: 'limit_exceeded',

@@ -5,6 +5,7 @@ import {
   MAX_NESTING_DEPTH,
   MAX_SPECIES_COUNT,
 } from '../chemistry/limits';
+import { formatList } from './formatList';
 import { typesetFormula } from './typesetFormula';
 
 export interface ErrorMessage {
@@ -85,6 +86,14 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
   oxidation_state: ({ text, position }) => [
     `Oxidation state ${text} ${position}`,
     'Leave it out of a formula, or write an ion with its charge, as in Fe^3+.',
+  ],
+  mistyped_chlorine: ({ text, position }) => [
+    `Is there chlorine in '${text}' ${position}?`,
+    'Chlorine is Cl, with a small L. A capital I is iodine, and 1 is a count.',
+  ],
+  group_abbreviation: ({ text, position }) => [
+    `'${text}' ${position} has an abbreviation`,
+    'Write out the atoms of a group such as Ac, Ph or Me, so that its mass is right.',
   ],
   equation_too_long: () => [
     'This equation is too long',
@@ -182,18 +191,12 @@ export const SUGGESTION_CAPTIONS: Record<SuggestionKind, string> = {
   other_balance: 'One balance of many',
 };
 
-function joinNames(names: string[]): string {
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}`
-    : names.join('');
-}
-
 export function formatEquationError({ cause, subjects, range }: EquationError): ErrorMessage {
   const [text = ''] = subjects;
   const [title, explanation] = MESSAGES[cause]({
     text: text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text,
     position: range ? `at position ${range.start + 1}` : '',
-    names: joinNames(subjects.map(typesetFormula)),
+    names: formatList(subjects.map(typesetFormula)),
     isPlural: subjects.length > 1,
   });
   return { title, explanation };

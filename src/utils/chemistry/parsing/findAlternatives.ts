@@ -4,6 +4,7 @@ import { findRecasings } from './findRecasings';
 import { catchNotationError, createEdits, createRange, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
 import { readName } from './readName';
+import { rejectAbbreviation } from './rejectAbbreviation';
 import type { Term, TermText } from './types';
 
 const WORD = /^[a-z].{2}|[a-z]{4}/;
@@ -55,6 +56,10 @@ export function findAlternatives(text: TermText, catalog: Catalog): Term[] {
     throw asTyped;
   }
   rejectLowerCaseLabel(text);
+  // Recasing would turn PhBr into PHBr.
+  if (DELIBERATE_CASE.test(formulaText)) {
+    rejectAbbreviation(text, formulaText);
+  }
   if (terms.length > 0) {
     return terms;
   }

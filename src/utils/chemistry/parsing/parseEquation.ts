@@ -3,8 +3,7 @@ import { getSymbolTable } from '../getSymbolTable';
 import type { Side, SourceRange } from '../types';
 import { catchNotationError, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
-import { rejectAmbiguousPeriod } from './rejectAmbiguousPeriod';
-import { rejectZeroForOxygen } from './rejectZeroForOxygen';
+import { rejectMisreading } from './rejectMisreading';
 import { repairTerms } from './repairTerms';
 import { splitEquation } from './splitEquation';
 import { splitTerm } from './splitTerm';
@@ -23,8 +22,7 @@ function readTerms(text: string, termTexts: TermText[], catalog: Catalog): Term[
     asTyped instanceof NotationError ? repairTerms(text, termTexts, asTyped, catalog) : asTyped;
   for (const { text: termText, formula, namedSubstanceId } of terms) {
     if (namedSubstanceId === null) {
-      rejectZeroForOxygen(termText, formula, catalog);
-      rejectAmbiguousPeriod(termText, formula, catalog);
+      rejectMisreading(termText, formula, catalog);
     }
   }
   return terms;

@@ -7,8 +7,7 @@ import { findRecasings } from './findRecasings';
 import { normalizeText } from './normalizeText';
 import { catchNotationError, NotationError } from './NotationError';
 import { readFormula } from './readFormula';
-import { rejectAmbiguousPeriod } from './rejectAmbiguousPeriod';
-import { rejectZeroForOxygen } from './rejectZeroForOxygen';
+import { rejectMisreading } from './rejectMisreading';
 import { splitStateLabel } from './splitStateLabel';
 import { toFailure } from './toFailure';
 import type { Formula } from './types';
@@ -37,8 +36,7 @@ export function parseFormula(inputText: string, catalog: Catalog): FormulaResult
     }
     const formulaStart = source.text.indexOf(formulaText);
     const reading = readFormula(formulaText, formulaStart, getSymbolTable(catalog));
-    rejectZeroForOxygen({ formulaText, formulaStart }, reading, catalog);
-    rejectAmbiguousPeriod({ formulaText, formulaStart }, reading, catalog);
+    rejectMisreading({ formulaText, formulaStart }, reading, catalog);
     return reading;
   });
   return formula instanceof NotationError

@@ -11,6 +11,20 @@ const WORD = /[a-z]{3}/i;
 const CHARGE = /[+^]|-\d*$/;
 const SALT_NAME = /^([a-z]+) ([a-z]+(?:ide|ate|ite)\b.*)$/i;
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
+/** The catalog lists these as synonyms of a pure substance, which is in another state. */
+const SOLUTION_NAME =
+  /^(?:(?:hydr(?:ochlor|obrom|o?iod|ofluor|ocyan|osul(?:f|ph)ur)|muriat)ic acid|lime ?water|bleach|formalin)$/i;
+const SOLID_NAME = /^dry ice$/i;
+
+/** Gives a term without a typed state the one that its name implies. */
+function addImpliedState(text: TermText): TermText {
+  if (text.state === null && SOLUTION_NAME.test(text.formulaText)) {
+    return { ...text, state: 'aqueous', stateLabel: '(aq)' };
+  }
+  return text.state === null && SOLID_NAME.test(text.formulaText)
+    ? { ...text, state: 'solid', stateLabel: '(s)' }
+    : text;
+}
 
 /** Finds "lead nitrate" as lead(II) nitrate. Throws when the metal forms several such salts. */
 function findSaltWithoutNumeral(text: TermText, catalog: Catalog): Substance | null {
@@ -45,5 +59,5 @@ export function readName(text: TermText, recasings: Term[], catalog: Catalog): T
     return null;
   }
   const formula = readFormula(substance.formula, 0, getSymbolTable(catalog));
-  return { text, formula, namedSubstanceId: substance.id };
+  return { text: addImpliedState(text), formula, namedSubstanceId: substance.id };
 }

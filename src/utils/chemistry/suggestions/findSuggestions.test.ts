@@ -5,6 +5,8 @@ import { suggestRereading } from './suggestRereading';
 test.each([
   ['c6h1206 + 02 = c02 + h20', 'C6H12O6 + O2 = CO2 + H2O'],
   ['H+ + 20H- -> H2O', 'H+ + 2OH- -> H2O'],
+  ['H2 + O2 -> H2O(I)', 'H2 + O2 -> H2O(l)'],
+  ['C(graphite) -> C(diamond)', 'C(s, graphite) -> C(s, diamond)'],
   ['Zn + HCI -> ZnCl2 + H2', 'Zn + HCl -> ZnCl2 + H2'],
   ['Co2 + H2O -> H2CO3', 'CO2 + H2O -> H2CO3'],
   ['Ca(OH2 + HCl -> CaCl2 + H2O', 'Ca(OH)2 + HCl -> CaCl2 + H2O'],
@@ -67,12 +69,12 @@ test('offers the net reaction without a species that is on both sides', () => {
   expect(getSuggestedTexts('H2O2 + MnO2 -> H2O + O2 + MnO2')[0]).toBe('H2O2 → H2O + O2');
 });
 
-test.each([
-  ['CU + O2 -> CUO', 'Cu + O2 -> CuO'],
-  ['H2 + CI2 -> HCI', 'H2 + Cl2 -> HCl'],
-])('offers the usual spelling of %s, which balances as typed', (inputText, suggestedText) => {
-  expect(suggestRereading(inputText, loadCatalog()).inputText).toBe(suggestedText);
-});
+test.each([['CU + O2 -> CUO', 'Cu + O2 -> CuO']])(
+  'offers the usual spelling of %s, which balances as typed',
+  (inputText, suggestedText) => {
+    expect(suggestRereading(inputText, loadCatalog()).inputText).toBe(suggestedText);
+  },
+);
 
 test.each(['CO + Cl2 -> COCl2', 'BaCO3 + TiO2 + ZrO2 -> BaTi0.9Zr0.1O3 + CO2'])(
   'offers no other spelling of %s',

@@ -12,8 +12,8 @@ function hasOnlyKnownFormulas({ terms }: SolvedEquation, catalog: Catalog): bool
 }
 
 /**
- * CU + O2 -> CUO and H2 + CI2 -> HCI balance as typed, with uranium and iodine. Returns the
- * near spelling in which every species is a known one, when the typed one has unknown species.
+ * CU + O2 -> CUO balances as typed, with uranium. Returns the near spelling in which every
+ * species is a known one, when the typed one has unknown species.
  */
 export function suggestRereading(inputText: string, catalog: Catalog): Suggestion | null {
   const { text } = normalizeText(inputText);

@@ -1,0 +1,39 @@
+import {
+  getBalancedText,
+  getBalanceError,
+  getSuggestedTexts,
+} from '../../../../test/equationHelpers';
+
+test.each([
+  ['NaOH + HCI -> NaCI + H2O', 'NaOH + HCl -> NaCl + H2O'],
+  ['Mg + HC1 -> MgC12 + H2', 'Mg + HCl -> MgCl2 + H2'],
+  ['KC103 -> KC1 + O2', 'KClO3 -> KCl + O2'],
+  ['Ag+ + CI- -> AgCI', 'Ag+ + Cl- -> AgCl'],
+  ['CH3CI + NaOH -> CH3OH + NaCI', 'CH3Cl + NaOH -> CH3OH + NaCl'],
+  ['AcOH + NaOH -> NaOAc + H2O', 'CH3COOH + NaOH -> NaC2H3O2 + H2O'],
+  ['HAc -> H+ + Ac-', 'HC2H3O2 -> H+ + C2H3O2^-'],
+  ['Ac2O + H2O -> AcOH', '(CH3CO)2O + H2O -> CH3COOH'],
+  ['Pb(OAc)2 + KI -> PbI2 + KOAc', 'Pb(C2H3O2)2 + KI -> PbI2 + KC2H3O2'],
+  ['PhBr + Mg -> PhMgBr', 'C6H5Br + Mg -> C6H5MgBr'],
+  ['PPh3 + O2 -> Ph3PO', 'P(C6H5)3 + O2 -> (C6H5)3PO'],
+  ['KHP + NaOH -> KNaP + H2O', 'KHC8H4O4 + NaOH -> KNaC8H4O4 + H2O'],
+  ['TsCl + H2O -> TsOH + HCl', 'C7H7SO2Cl + H2O -> C7H7SO2OH + HCl'],
+])('%s is refused in favor of %s', (inputText, expected) => {
+  expect(getSuggestedTexts(inputText)).toEqual([expected]);
+});
+
+test.each([
+  ['H2 + CI2 -> HCI', 'mistyped_chlorine'],
+  ['AcCl + H2O -> AcOH + HCl', 'group_abbreviation'],
+])('the cause for %s is %s', (inputText, cause) => {
+  expect(getBalanceError(inputText).cause).toBe(cause);
+});
+
+test.each([
+  ['CI4 -> C + I2', 'CI4 → C + 2I2'],
+  ['C12H22O11 -> C + H2O', 'C12H22O11 → 12C + 11H2O'],
+  ['Ph3 + o2 -> H3po4', 'PH3 + 2O2 → H3PO4'],
+  ['Ac2O3 + HCl -> AcCl3 + H2O', 'Ac2O3 + 6HCl → 2AcCl3 + 3H2O'],
+])('%s is accepted as %s', (inputText, expected) => {
+  expect(getBalancedText(inputText)).toBe(expected);
+});

@@ -1,0 +1,29 @@
+import { findSubstancesByFormula } from '../../catalog/findSubstances';
+import type { Catalog } from '../../catalog/types';
+import { readKnownFormula } from './isKnownFormula';
+import { createEdits, createRange, NotationError } from './NotationError';
+import type { Formula, FormulaText } from './types';
+
+/** Cl with I or 1 for its l. The carbon count of C12H22O11 is no such case. */
+const MISTYPED_CHLORINE = /C(?:I|1(?!\d+H))/g;
+
+/** Throws when formula is not listed but would be known with Cl: HCI or MgC12, though not CI4. */
+export function rejectMistypedChlorine(
+  { formulaText, formulaStart }: FormulaText,
+  formula: Formula,
+  catalog: Catalog,
+): void {
+  const plainText = formula.formula;
+  if (plainText.search(MISTYPED_CHLORINE) === -1) {
+    return;
+  }
+  const repairedText = plainText.replace(MISTYPED_CHLORINE, 'Cl').replace(/Cl0/g, 'ClO');
+  // Having known atoms is not enough: CH3CI has those of iodoethene.
+  const isListedAsTyped = findSubstancesByFormula(formula, catalog).some(
+    substance => substance.formula === plainText,
+  );
+  if (!isListedAsTyped && readKnownFormula(repairedText, catalog)) {
+    const range = createRange(formulaStart, formulaText.length);
+    throw new NotationError('mistyped_chlorine', range, createEdits(range, [repairedText]));
+  }
+}
