@@ -1,4 +1,5 @@
-export const ZERO_CELSIUS_IN_KELVIN = 273.15;
+import { ZERO_CELSIUS_K } from '../../src/utils/chemistry/stoichiometry/gasConditions';
+
 /** RT/p at 25 °C and 1 atm. */
 export const IDEAL_GAS_MOLAR_VOLUME_L_PER_MOL = 24.4654;
 /** Every gas is lighter than this, and every liquid and solid is heavier. */
@@ -14,7 +15,7 @@ export function roundToSignificantFigures(value: number, figureCount: number): n
 }
 
 export function convertKelvinToCelsius(temperatureK: number | null): number | null {
-  return temperatureK === null ? null : roundToDecimals(temperatureK - ZERO_CELSIUS_IN_KELVIN, 2);
+  return temperatureK === null ? null : roundToDecimals(temperatureK - ZERO_CELSIUS_K, 2);
 }
 
 /** In g/L at 25 °C and 1 atm. */

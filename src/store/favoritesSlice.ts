@@ -71,7 +71,7 @@ export const favoritesSlice = createSlice({
 });
 
 /** Oldest first, without the deleted entries. */
-export function getSavedEntries({ entries, deletedIds }: FavoritesState): Favorite[] {
+function getSavedEntries({ entries, deletedIds }: FavoritesState): Favorite[] {
   return entries.filter(entry => !deletedIds[entry.id]);
 }
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { GasPreset } from '../utils/chemistry/stoichiometry/gasConditions';
 import type { TemperatureUnit } from '../utils/format/formatTemperature';
 
 export const SIG_FIGS_CHOICES = [3, 4, 5, 6];
@@ -6,7 +7,7 @@ export const SIG_FIGS_CHOICES = [3, 4, 5, 6];
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Settings {
-  gasConditions: 'STP' | 'SATP';
+  gasConditions: GasPreset;
   sigFigs: number;
   tempUnit: TemperatureUnit;
   theme: ThemePreference;

@@ -59,7 +59,7 @@ const selectSolvedForm = createSelector(
 );
 
 /** Null while the user is typing, so that a keystroke neither solves nor re-renders other rows. */
-export function selectFormResult(state: RootState): FormResult | null {
+function selectFormResult(state: RootState): FormResult | null {
   return selectIsCalculationRequested(state) ? selectSolvedForm(state) : null;
 }
 

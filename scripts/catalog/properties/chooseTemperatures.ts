@@ -1,7 +1,7 @@
 import type { DataSource } from '../../../src/utils/catalog/types';
+import { ZERO_CELSIUS_K } from '../../../src/utils/chemistry/stoichiometry/gasConditions';
 import type { AtomCounts } from '../../../src/utils/chemistry/types';
 import type { SourceRecord, Temperatures } from '../sources/types';
-import { ZERO_CELSIUS_IN_KELVIN } from '../units';
 
 export interface Reading {
   valueC: number;
@@ -26,7 +26,7 @@ export function listReadings(record: SourceRecord, transition: keyof Temperature
 }
 
 function isInAgreement(left: Reading, right: Reading): boolean {
-  const toleranceK = Math.max(5, 0.02 * (left.valueC + ZERO_CELSIUS_IN_KELVIN));
+  const toleranceK = Math.max(5, 0.02 * (left.valueC + ZERO_CELSIUS_K));
   return Math.abs(left.valueC - right.valueC) <= toleranceK;
 }
 
@@ -48,9 +48,7 @@ function isPlausibleBoilingPoint(valueC: number, atomCounts: AtomCounts): boolea
     (sum, symbol) => sum + (atomCounts[symbol] ?? 0),
     0,
   );
-  return (
-    atomCount < 4 || valueC + ZERO_CELSIUS_IN_KELVIN >= 118 * Math.sqrt(Math.min(atomCount, 30))
-  );
+  return atomCount < 4 || valueC + ZERO_CELSIUS_K >= 118 * Math.sqrt(Math.min(atomCount, 30));
 }
 
 function listCredibleMeltingReadings(record: SourceRecord, atomCounts: AtomCounts): Reading[] {

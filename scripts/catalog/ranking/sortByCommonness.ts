@@ -7,7 +7,7 @@ const FAMILIAR_ELEMENTS = new Set(
 );
 
 /** Higher for a substance that many tables list, under many names, early in PubChem. */
-export function scoreCommonness({ record, formula, names }: Draft): number {
+function scoreCommonness({ record, formula, names }: Draft): number {
   const { identity, crcInorganic, crcOrganic, thermodynamics, openNotebook, wikidata } = record;
   const tableCount = [crcInorganic ?? crcOrganic, thermodynamics, openNotebook, wikidata].filter(
     Boolean,

@@ -22,7 +22,7 @@ function parseNumber(text: string | undefined, factor = 1): number | null {
 }
 
 /** Wikidata's table omits the hyphens. */
-export function normalizeCasNumber(text: string): string {
+function normalizeCasNumber(text: string): string {
   return text.replaceAll('-', '').replace(/(\d\d)(\d)$/, '-$1-$2');
 }
 

@@ -1,6 +1,6 @@
 import type { Catalog } from '../catalog/types';
 import { getSymbolTable, type SymbolTable } from './getSymbolTable';
-import { isMetal } from './parsing/findPlausibleIons';
+import { splitIons, type IonPair } from './splitIons';
 import type { BalancedEquation, Species } from './types';
 
 export type ReactionType =
@@ -12,14 +12,7 @@ export type ReactionType =
   | 'neutralization'
   | 'half_reaction';
 
-interface IonPair {
-  cation: string;
-  /** Water counts as both a hydroxide and an oxide. */
-  anions: string[];
-}
-
 const COMBUSTION_PRODUCTS = ['CO2', 'H2O', 'CO', 'N2', 'SO2'];
-const ACID = /^H\d?(?:F|Cl|Br|I|S|CN|SCN|C2H3O2|C2O4|(?:[BCNPS]|Cl|Br|I|As|Se|Si|Cr|Mn)\d?O\d?)$/;
 
 function getSymbols({ atomCounts }: Species): string[] {
   return Object.keys(atomCounts);
@@ -31,25 +24,6 @@ function isElement(species: Species): boolean {
 
 function hasFormulas(species: Species[], formulas: string[]): boolean {
   return formulas.every(formula => species.some(term => term.formula === formula));
-}
-
-/** Splits a salt, acid or base as it is conventionally written. Null for anything else. */
-function splitIons({ formula }: Species, symbolTable: SymbolTable): IonPair | null {
-  if (formula === 'H2O' || formula === 'HOH') {
-    return { cation: 'H', anions: ['OH', 'O'] };
-  }
-  const carboxylate = /^\(?([CH\d]+COO)(?:\)\d)?([A-Z][a-z]?)$/.exec(formula);
-  const salt = /^(?:\(?(NH4)\)?|([A-Z][a-z]?))\d*(?:\((\w+)\)\d*|([A-Z][a-z]?)\d*|(\w+))$/.exec(
-    formula,
-  );
-  const cation = carboxylate?.[2] ?? salt?.[1] ?? salt?.[2];
-  const anion = carboxylate?.[1] ?? salt?.slice(3).join('');
-  if (!cation || !anion) {
-    return null;
-  }
-  const element = symbolTable.get(cation)?.element;
-  const isIonic = cation === 'H' ? carboxylate || ACID.test(formula) : !element || isMetal(element);
-  return isIonic ? { cation, anions: [anion] } : null;
 }
 
 function sharesAnion(left: IonPair, right: IonPair): boolean {

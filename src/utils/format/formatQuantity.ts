@@ -51,6 +51,10 @@ export function formatTypedQuantity({ value: exactValue, unit }: Quantity<string
   return appendUnit(numberText, unit);
 }
 
+export function formatTypedValue(value: number | undefined, unit: string): string {
+  return formatTypedQuantity({ value: value ?? NaN, unit });
+}
+
 /** "STP · 0 °C, 1 atm", or "343 °C, 1.21 atm" for custom conditions. */
 export function formatGasConditions({ preset, temperature, pressure }: GasConditions): string {
   const text = `${formatTypedQuantity(temperature)}, ${formatTypedQuantity(pressure)}`;

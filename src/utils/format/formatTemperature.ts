@@ -1,3 +1,4 @@
+import { ZERO_CELSIUS_K } from '../chemistry/stoichiometry/gasConditions';
 import { formatReferenceValue, MISSING_VALUE } from './formatNumber';
 
 export type TemperatureUnit = 'C' | 'K' | 'F';
@@ -10,7 +11,7 @@ export const TEMPERATURE_UNIT_SYMBOLS: Record<TemperatureUnit, string> = {
 
 const CONVERTERS_FROM_CELSIUS: Record<TemperatureUnit, (celsius: number) => number> = {
   C: celsius => celsius,
-  K: celsius => celsius + 273.15,
+  K: celsius => celsius + ZERO_CELSIUS_K,
   F: celsius => celsius * 1.8 + 32,
 };
 

@@ -11,3 +11,8 @@ export interface WorkedLine {
   /** What the working equals: "1.984 mol". */
   result?: string;
 }
+
+/** Without brackets, "÷ 2 × 10⁻⁵ L" would read as a division followed by a multiplication. */
+export function bracketDivisors(line: WorkedLine): WorkedLine {
+  return { ...line, text: line.text.replace(/÷ ([\d.]+ × 10[⁻⁰¹²³⁴-⁹]+ \S+)/g, '÷ ($1)') };
+}

@@ -11,7 +11,7 @@ import type { PartialMatch } from './types';
 
 export const MIN_QUERY_LENGTH = 2;
 /** Longer than any name in the catalog. */
-export const MAX_QUERY_LENGTH = 300;
+const MAX_QUERY_LENGTH = 300;
 export const MAX_RESULT_COUNT = 200;
 /** Bottle labels often leave out the dot: "CuSO4 5H2O". */
 const SPACE_BEFORE_WATER = /\b +(?=\d+ ?H2O$)/i;

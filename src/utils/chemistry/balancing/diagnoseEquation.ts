@@ -1,4 +1,5 @@
 import type { ErrorCause } from '../equationError';
+import { getSum } from '../getSum';
 import type { Term } from '../parsing/types';
 import type { Side } from '../types';
 import type { SolvedEquation } from './analyzeEquation';
@@ -36,7 +37,7 @@ function diagnoseNoSolution({ terms, matrix }: SolvedEquation): Diagnosis {
 /** Of vector and its negation, the one that moves fewer species across the arrow. */
 export function orientVector(vector: bigint[]): bigint[] {
   const signs = vector.filter(entry => entry !== 0n).map(entry => (entry > 0n ? 1 : -1));
-  const signSum = signs.reduce((sum, sign) => sum + sign, 0);
+  const signSum = getSum(signs);
   return (signSum || signs[0]) > 0 ? vector : vector.map(entry => -entry);
 }
 
@@ -44,7 +45,7 @@ function blameTerms(cause: ErrorCause, terms: Term[]): Diagnosis {
   return { cause, subjects: [...new Set(terms.map(term => term.formula.formula))], term: terms[0] };
 }
 
-export function findTermsOnBothSides(terms: Term[]): Term[] {
+function findTermsOnBothSides(terms: Term[]): Term[] {
   return terms.filter(
     ({ text, formula }) =>
       text.side === 'reactant' &&

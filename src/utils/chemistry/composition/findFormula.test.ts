@@ -36,6 +36,14 @@ test('finds the formula from masses', () => {
 });
 
 test.each([
+  ['C 4.8, H 1', 'C2H5'],
+  ['C 9, H 2', 'C3H8'],
+  ['C 3, H 1', 'CH4'],
+])('takes the one-digit masses of %s as exact, and finds %s', (figures, formula) => {
+  expect(findFormulaFor(figures, { unit: 'g' }).bestFit.empirical.formula).toBe(formula);
+});
+
+test.each([
   ['C 49.48, H 5.19, N 28.85, O 16.48', '194.2', 'C4H5N2O', 'C8H10N4O2'],
   ['C 74.0, H 8.7, N 17.3', '162', 'C5H7N', 'C10H14N2'],
   ['C 83.87, H 11.99, O 4.14', '386.7', 'C27H46O', 'C27H46O'],

@@ -1,6 +1,6 @@
 import type { ParsedFormula } from '../types';
 import { hasCarbon } from './createFormulaPrior';
-import { getSum } from './getSum';
+import { getSum } from '../getSum';
 import { getFormulaMass, rankFormulas } from './rankFormulas';
 import type { Component, CompositionUnit, FormulaCandidate, Measurement } from './types';
 import { writeFormula } from './writeFormula';

@@ -1,5 +1,5 @@
 import { hasCarbon } from './createFormulaPrior';
-import { getSum } from './getSum';
+import { getSum } from '../getSum';
 import type { Component, Measurement } from './types';
 
 /**

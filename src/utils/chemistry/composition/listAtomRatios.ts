@@ -1,4 +1,4 @@
-import { getSum } from './getSum';
+import { getSum } from '../getSum';
 import type { Component } from './types';
 
 /** Covers molecules the size of the steroids, fats and most drugs. */

@@ -36,7 +36,7 @@ export function getVolumeBasis(material: Material): VolumeBasis | null {
   return material.densityGPerMl !== undefined && isCompositionKnown ? 'density' : null;
 }
 
-export function getMassFraction(material: Material): number {
+function getMassFraction(material: Material): number {
   return getVolumeBasis(material) === 'concentration' ? 1 : (material.purityPercent ?? 100) / 100;
 }
 

@@ -3,7 +3,7 @@ import type { Quantity } from './units';
 /** In L·kPa/(mol·K). */
 export const GAS_CONSTANT = 8.314462618;
 
-const ZERO_CELSIUS_K = 273.15;
+export const ZERO_CELSIUS_K = 273.15;
 const KPA_PER_ATM = 101.325;
 
 export const PRESSURE_UNITS = ['atm', 'kPa', 'bar', 'mmHg', 'torr'] as const;

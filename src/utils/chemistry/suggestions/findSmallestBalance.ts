@@ -1,3 +1,4 @@
+import { getSum } from '../getSum';
 import { findFreeColumn } from './findElementaryReactions';
 
 const MAX_CANDIDATE_COUNT = 4000;
@@ -28,10 +29,6 @@ function advanceWeights(weights: number[]): void {
     weights[0] = weight - 1;
     weights[index + 1] += 1;
   }
-}
-
-function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value);
 }
 
 function combineVectors(unitVectors: number[][], weights: number[]): number[] | null {

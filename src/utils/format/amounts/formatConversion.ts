@@ -9,9 +9,9 @@ import {
   type Quantity,
 } from '../../chemistry/stoichiometry/units';
 import { formatSignificant, MISSING_VALUE } from '../formatNumber';
-import { formatQuantity, formatTypedQuantity } from '../formatQuantity';
+import { formatQuantity, formatTypedQuantity, formatTypedValue } from '../formatQuantity';
 import type { WorkedStep } from '../workedStep';
-import { createStep, formatGiven, formatScaled, type ToolAnswer } from './toolAnswer';
+import { createStep, formatScaled, type ToolAnswer } from './toolAnswer';
 
 interface Conversion {
   given: Quantity<AmountUnit>;
@@ -25,7 +25,7 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
   const { massG, volumeL } = computeAmounts(moles, material, gasConditions.molarVolumeLPerMol);
   const isGas = material.state === 'gas';
   const givenKind = given.unit === 'particles' ? 'particles' : getBaseUnit(given.unit);
-  const givenText = formatGiven(convertToBaseUnit(given), getBaseUnit(given.unit));
+  const givenText = formatTypedValue(convertToBaseUnit(given), getBaseUnit(given.unit));
 
   const molesText = formatQuantity({ value: moles, unit: 'mol' }, sigFigs);
   const massText = formatQuantity({ value: massG, unit: 'g' }, sigFigs);
@@ -46,7 +46,7 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
     const volumeMl = convertFromBaseUnit(convertToBaseUnit(given), 'mL').value;
     return isGas
       ? `n = V ÷ Vm = ${givenText} ÷ ${molarVolumeText}`
-      : `n = V × ρ ÷ M = ${formatGiven(volumeMl, 'mL')} × ${densityText} ÷ ${molarMassText}`;
+      : `n = V × ρ ÷ M = ${formatTypedValue(volumeMl, 'mL')} × ${densityText} ÷ ${molarMassText}`;
   }
 
   const volumeWorking = isGas

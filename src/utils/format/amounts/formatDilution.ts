@@ -1,8 +1,8 @@
 import type { Dilution, DilutionRefusal } from '../../chemistry/solutions/completeDilution';
 import { convertFromBaseUnit, getBaseUnit, type Unit } from '../../chemistry/stoichiometry/units';
 import { formatSignificant } from '../formatNumber';
-import { formatQuantity } from '../formatQuantity';
-import { formatGiven, formatScaled, type ToolAnswer } from './toolAnswer';
+import { formatQuantity, formatTypedValue } from '../formatQuantity';
+import { createStep, formatScaled, type ToolAnswer } from './toolAnswer';
 
 type QuantityName = keyof Dilution;
 
@@ -54,7 +54,7 @@ export function formatDilution(
   const symbol = DILUTION_SYMBOLS[unknown.name];
   const baseValue = dilution[unknown.name];
   const operandTexts = operands.map(name =>
-    formatGiven(dilution[name], name.endsWith('Volume') ? 'L' : 'mol/L'),
+    formatTypedValue(dilution[name], name.endsWith('Volume') ? 'L' : 'mol/L'),
   );
   const measureText = `Measure ${formatScaled(dilution.stockVolume, 'L', sigFigs)} of stock`;
   const isUndiluted = dilutionFactor === 1;
@@ -81,15 +81,11 @@ export function formatDilution(
           },
         ],
       },
-      {
-        title: `Solve for ${symbol}`,
-        lines: [
-          {
-            text: `${symbol} = ${formatExpression(operandTexts)}`,
-            result: formatQuantity({ value: baseValue, unit: getBaseUnit(unknown.unit) }, sigFigs),
-          },
-        ],
-      },
+      createStep(
+        `Solve for ${symbol}`,
+        `${symbol} = ${formatExpression(operandTexts)}`,
+        formatQuantity({ value: baseValue, unit: getBaseUnit(unknown.unit) }, sigFigs),
+      ),
     ],
   };
 }

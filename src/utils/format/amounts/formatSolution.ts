@@ -1,9 +1,9 @@
 import type { Solution } from '../../chemistry/solutions/completeSolution';
 import { computeAmounts, type Material } from '../../chemistry/stoichiometry/amounts';
 import { convertFromBaseUnit, type Unit } from '../../chemistry/stoichiometry/units';
-import { formatQuantity } from '../formatQuantity';
+import { formatQuantity, formatTypedValue } from '../formatQuantity';
 import type { WorkedStep } from '../workedStep';
-import { createStep, formatGiven, formatScaled, type ToolAnswer } from './toolAnswer';
+import { createStep, formatScaled, type ToolAnswer } from './toolAnswer';
 
 interface Preparation {
   solution: Solution;
@@ -23,8 +23,8 @@ function listSteps({ solution, unknown, material }: Preparation, sigFigs: number
   const { mass, volume, concentration } = solution;
   const molesText = format(concentration * volume, 'mol');
   const molarMassText = format(material.molarMass, 'g/mol');
-  const volumeText = formatGiven(volume, 'L');
-  const concentrationText = formatGiven(concentration, 'mol/L');
+  const volumeText = formatTypedValue(volume, 'L');
+  const concentrationText = formatTypedValue(concentration, 'mol/L');
 
   if (unknown.name === 'mass') {
     return [
@@ -43,7 +43,7 @@ function listSteps({ solution, unknown, material }: Preparation, sigFigs: number
   return [
     createStep(
       'Find the moles of solute',
-      `n = m ÷ M = ${formatGiven(mass, 'g')} ÷ ${molarMassText}`,
+      `n = m ÷ M = ${formatTypedValue(mass, 'g')} ÷ ${molarMassText}`,
       molesText,
     ),
     unknown.name === 'volume'

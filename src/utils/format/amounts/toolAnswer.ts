@@ -1,6 +1,6 @@
 import type { BaseUnit } from '../../chemistry/stoichiometry/units';
-import { formatQuantity, formatTypedQuantity, scaleForDisplay } from '../formatQuantity';
-import type { WorkedStep } from '../workedStep';
+import { formatQuantity, scaleForDisplay } from '../formatQuantity';
+import { bracketDivisors, type WorkedStep } from '../workedStep';
 
 export interface NamedValue {
   name: string;
@@ -21,13 +21,8 @@ export function formatScaled(baseValue: number, baseUnit: BaseUnit, sigFigs: num
   return formatQuantity(scaleForDisplay(baseValue, baseUnit), sigFigs);
 }
 
-/** Formats an entered value without the binary residue of its conversion to unit. */
-export function formatGiven(value: number, unit: string): string {
-  return formatTypedQuantity({ value: Number(value.toPrecision(12)), unit });
-}
-
 export function createStep(title: string, text: string, result: string): WorkedStep {
-  return { title, lines: [{ text, result }] };
+  return { title, lines: [bracketDivisors({ text, result })] };
 }
 
 export function formatAnswerText({ results, instruction }: ToolAnswer): string {

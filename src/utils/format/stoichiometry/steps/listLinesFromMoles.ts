@@ -1,9 +1,10 @@
 import { getVolumeBasis, type Amounts } from '../../../chemistry/stoichiometry/amounts';
 import { isElectron } from '../../../chemistry/stoichiometry/form/getRowProperties';
 import { convertFromBaseUnit } from '../../../chemistry/stoichiometry/units';
+import { formatTypedValue } from '../../formatQuantity';
 import type { WorkedLine } from '../../workedStep';
 import { getPortionMeasures, type RowFormatter } from '../createRowFormatter';
-import { formatMolarVolume, formatTypedValue, type StepContext } from './stepContext';
+import { formatMolarVolume, type StepContext } from './stepContext';
 
 /** Works in workingUnit, and ends in the unit that the row shows. */
 function createLine(

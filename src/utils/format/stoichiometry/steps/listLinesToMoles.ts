@@ -5,15 +5,10 @@ import {
   type AmountUnit,
   type Quantity,
 } from '../../../chemistry/stoichiometry/units';
-import { formatTypedQuantity } from '../../formatQuantity';
+import { formatTypedQuantity, formatTypedValue } from '../../formatQuantity';
 import type { WorkedLine } from '../../workedStep';
 import type { RowFormatter } from '../createRowFormatter';
-import {
-  formatMolarVolume,
-  formatTypedValue,
-  restateQuantity,
-  type StepContext,
-} from './stepContext';
+import { formatMolarVolume, restateQuantity, type StepContext } from './stepContext';
 
 /** The working from a typed quantity of the row's material to the moles of its substance. */
 export function listLinesToMoles(

@@ -1,11 +1,12 @@
 import { convertToMoles } from '../../../chemistry/stoichiometry/amounts';
+import { formatTypedValue } from '../../formatQuantity';
 import type { WorkedLine, WorkedStep } from '../../workedStep';
 import type { RowFormatter } from '../createRowFormatter';
 import { needsPortion } from '../describeRowResult';
 import { getSupplyUnit, getSupplyValue } from '../describeSupply';
 import { listPortionLines } from './listLinesFromMoles';
 import { listLinesToMoles } from './listLinesToMoles';
-import { formatTypedValue, restateQuantity, type StepContext } from './stepContext';
+import { restateQuantity, type StepContext } from './stepContext';
 
 type StepBuilder = (context: StepContext, row: RowFormatter) => WorkedStep | null;
 

@@ -1,6 +1,6 @@
 import type { Solution } from '../../../chemistry/stoichiometry/form/solveForm';
 import { formatQuantity } from '../../formatQuantity';
-import type { WorkedLine, WorkedStep } from '../../workedStep';
+import { bracketDivisors, type WorkedStep } from '../../workedStep';
 import { createRowFormatter } from '../createRowFormatter';
 import { describeHeat } from '../describeHeat';
 import { listLinesFromMoles } from './listLinesFromMoles';
@@ -47,11 +47,6 @@ function listHeatSteps(
     { text: `ΔH = ${extentText} × (${heat.molarEnthalpyText})`, result: heat.enthalpyText },
   ];
   return [{ title: 'Find the heat of reaction', lines }];
-}
-
-/** Without brackets, "÷ 2 × 10⁻⁵ L" would read as a division followed by a multiplication. */
-function bracketDivisors(line: WorkedLine): WorkedLine {
-  return { ...line, text: line.text.replace(/÷ ([\d.]+ × 10[⁻⁰¹²³⁴-⁹]+ \S+)/g, '÷ ($1)') };
 }
 
 /** The worked solution, with the user's own numbers and units. */

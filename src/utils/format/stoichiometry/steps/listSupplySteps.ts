@@ -3,11 +3,12 @@ import {
   convertToKpa,
   GAS_CONSTANT,
 } from '../../../chemistry/stoichiometry/gasConditions';
-import { formatTypedQuantity } from '../../formatQuantity';
+import { formatList } from '../../formatList';
+import { formatTypedQuantity, formatTypedValue } from '../../formatQuantity';
 import type { WorkedLine, WorkedStep } from '../../workedStep';
 import type { RowFormatter } from '../createRowFormatter';
 import { listLinesToMoles } from './listLinesToMoles';
-import { formatMolarVolume, formatTypedValue, type StepContext } from './stepContext';
+import { formatMolarVolume, type StepContext } from './stepContext';
 
 function getSuppliedMoles({ result }: RowFormatter): number {
   return (result.suppliedAmounts ?? result).moles;
@@ -78,7 +79,7 @@ function listComparisonSteps({ solution, rows, formatValue }: StepContext): Work
   const limitingNames = rows.filter(row => row.result.isLimiting).map(row => row.typesetName);
   const conclusion = solution.hasExactProportions
     ? 'These are equal, so the reactants are in exact proportions.'
-    : `The smallest runs out first: ${limitingNames.join(' and ')}.`;
+    : `The smallest runs out first: ${formatList(limitingNames)}.`;
   return [
     {
       title: 'Find the limiting reagent',

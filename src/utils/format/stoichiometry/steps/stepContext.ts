@@ -5,7 +5,7 @@ import {
   type Quantity,
   type Unit,
 } from '../../../chemistry/stoichiometry/units';
-import { formatTypedQuantity } from '../../formatQuantity';
+import { formatTypedQuantity, formatTypedValue } from '../../formatQuantity';
 import type { WorkedLine } from '../../workedStep';
 import type { RowFormatter } from '../createRowFormatter';
 
@@ -14,10 +14,6 @@ export interface StepContext {
   rows: RowFormatter[];
   /** Writes a computed value in exactly this unit. */
   formatValue: (value: number, unit: string) => string;
-}
-
-export function formatTypedValue(value: number | undefined, unit: string): string {
-  return formatTypedQuantity({ value: value ?? NaN, unit });
 }
 
 /** Restates a typed quantity in the unit that the working needs: "35.23 mL = 0.03523 L". */
