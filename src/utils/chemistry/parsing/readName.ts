@@ -14,15 +14,17 @@ const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 /** The catalog lists these as synonyms of a pure substance, which is in another state. */
 const SOLUTION_NAME =
   /^(?:(?:hydr(?:ochlor|obrom|o?iod|ofluor|ocyan|osul(?:f|ph)ur)|muriat)ic acid|lime ?water|bleach|formalin)$/i;
-const SOLID_NAME = /^dry ice$/i;
+const IMPLIED_STATES = [
+  { namePattern: SOLUTION_NAME, state: 'aqueous', stateLabel: '(aq)' },
+  { namePattern: /^(?:dry )?ice$/i, state: 'solid', stateLabel: '(s)' },
+  { namePattern: /^steam$/i, state: 'gas', stateLabel: '(g)' },
+] as const;
 
 /** Gives a term without a typed state the one that its name implies. */
 function addImpliedState(text: TermText): TermText {
-  if (text.state === null && SOLUTION_NAME.test(text.formulaText)) {
-    return { ...text, state: 'aqueous', stateLabel: '(aq)' };
-  }
-  return text.state === null && SOLID_NAME.test(text.formulaText)
-    ? { ...text, state: 'solid', stateLabel: '(s)' }
+  const implied = IMPLIED_STATES.find(({ namePattern }) => namePattern.test(text.formulaText));
+  return implied && text.state === null
+    ? { ...text, state: implied.state, stateLabel: implied.stateLabel }
     : text;
 }
 
