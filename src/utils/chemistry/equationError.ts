@@ -19,6 +19,7 @@ const KIND_BY_CAUSE = {
   variable_count: 'syntax',
   unknown_state: 'syntax',
   oxidation_state: 'syntax',
+  upper_case_symbol: 'ambiguous',
   mistyped_chlorine: 'syntax',
   group_abbreviation: 'syntax',
   equation_too_long: 'limit_exceeded',

@@ -87,6 +87,10 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
     `Oxidation state ${text} ${position}`,
     'Leave it out of a formula, or write an ion with its charge, as in Fe^3+.',
   ],
+  upper_case_symbol: ({ text, position }) => [
+    `Is '${text}' ${position} one element or two?`,
+    `The second letter of a symbol is small. For the two elements, write ${text[1]}${text[0]}.`,
+  ],
   mistyped_chlorine: ({ text, position }) => [
     `Is there chlorine in '${text}' ${position}?`,
     'Chlorine is Cl, with a small L. A capital I is iodine, and 1 is a count.',

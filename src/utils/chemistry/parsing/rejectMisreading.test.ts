@@ -17,6 +17,9 @@ test.each([
   ['PhBr + Mg -> PhMgBr', 'C6H5Br + Mg -> C6H5MgBr'],
   ['PPh3 + O2 -> Ph3PO', 'P(C6H5)3 + O2 -> (C6H5)3PO'],
   ['KHP + NaOH -> KNaP + H2O', 'KHC8H4O4 + NaOH -> KNaC8H4O4 + H2O'],
+  ['CU + O2 -> CUO', 'Cu + O2 -> CuO'],
+  ['SN + CUO -> SNO2 + CU', 'Sn + CuO -> SnO2 + Cu'],
+  ['PB^2+ + I- -> PBI2', 'Pb^2+ + I- -> PbI2'],
   ['TsCl + H2O -> TsOH + HCl', 'C7H7SO2Cl + H2O -> C7H7SO2OH + HCl'],
 ])('%s is refused in favor of %s', (inputText, expected) => {
   expect(getSuggestedTexts(inputText)).toEqual([expected]);
@@ -31,6 +34,8 @@ test.each([
 
 test.each([
   ['CI4 -> C + I2', 'CI4 → C + 2I2'],
+  ['CU + HCL -> CUCL2 + H2', 'Cu + 2HCl → CuCl2 + H2'],
+  ['NI3 -> N2 + I2', '2NI3 → N2 + 3I2'],
   ['C12H22O11 -> C + H2O', 'C12H22O11 → 12C + 11H2O'],
   ['Ph3 + o2 -> H3po4', 'PH3 + 2O2 → H3PO4'],
   ['Ac2O3 + HCl -> AcCl3 + H2O', 'Ac2O3 + 6HCl → 2AcCl3 + 3H2O'],

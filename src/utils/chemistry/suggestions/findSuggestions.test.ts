@@ -69,7 +69,7 @@ test('offers the net reaction without a species that is on both sides', () => {
   expect(getSuggestedTexts('H2O2 + MnO2 -> H2O + O2 + MnO2')[0]).toBe('H2O2 → H2O + O2');
 });
 
-test.each([['CU + O2 -> CUO', 'Cu + O2 -> CuO']])(
+test.each([['CUCO3 -> CUO + CO2', 'CuCO3 -> CuO + CO2']])(
   'offers the usual spelling of %s, which balances as typed',
   (inputText, suggestedText) => {
     expect(suggestRereading(inputText, loadCatalog()).inputText).toBe(suggestedText);

@@ -30,6 +30,10 @@ export function getCorrectedTexts(text: string, error: NotationError, catalog: C
     // Whoever capitalizes one state label capitalizes them all.
     return ['(s)', 'S'].map(replacement => text.replace(/\( *S\.? *\)/g, replacement));
   }
+  if (error.errorCause === 'upper_case_symbol' && error.range) {
+    const letters = text.slice(error.range.start, error.range.end);
+    return [text.split(letters).join(letters[0] + letters.slice(1).toLowerCase())];
+  }
   const edits = [...error.corrections, ...findNameCorrections(text, error, catalog)];
   const editedTexts = edits.map(edit => applyEdit(text, edit));
   return hasDefiniteCorrections(error) ? editedTexts : [...findRespellings(text), ...editedTexts];

@@ -12,7 +12,7 @@ function hasOnlyKnownFormulas({ terms }: SolvedEquation, catalog: Catalog): bool
 }
 
 /**
- * CU + O2 -> CUO balances as typed, with uranium. Returns the near spelling in which every
+ * CUCO3 -> CUO + CO2 balances as typed, with uranium. Returns the near spelling in which every
  * species is a known one, when the typed one has unknown species.
  */
 export function suggestRereading(inputText: string, catalog: Catalog): Suggestion | null {
