@@ -1,11 +1,17 @@
 import { createRoot } from 'react-dom/client';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import { App } from '../src/App';
 import { createBrowserServices } from './createBrowserServices';
 
 // A browser has no back button of Android's kind, and react-native-web logs an error for each
 // listener. The Escape key closes an open sheet instead.
 BackHandler.addEventListener = () => ({ remove: () => {} });
+
+// react-native-web always reports a fontScale of 1. The browser's font size stands in for it.
+const DEFAULT_FONT_SIZE = 16;
+const fontScale = parseFloat(getComputedStyle(document.body).fontSize) / DEFAULT_FONT_SIZE;
+const getDimensions = Dimensions.get;
+Dimensions.get = dimension => ({ ...getDimensions(dimension), fontScale });
 
 // Chromium treats a fast drag as a fling even where touch-action is none, and drops the next tap.
 document.addEventListener(

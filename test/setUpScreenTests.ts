@@ -10,6 +10,19 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
+// The preset's Modal never reports its dismissal, which the real one does on iOS.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps: { visible: boolean }) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return { __esModule: true, default: Modal };
+});
+
 setUpTests();
 
 // React Native's Jest preset lacks these globals.

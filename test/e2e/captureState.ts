@@ -3,6 +3,7 @@ import axe from 'axe-core';
 import { expect, openApp, test } from './previewTest';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
+const DEFAULT_FONT_SIZE = 16;
 const LARGE_TEXT_SCALE = 1.5;
 const TRANSITION_DURATION_MS = 400;
 
@@ -61,6 +62,10 @@ export function captureState(
       await page.setViewportSize(viewport);
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      if (layoutName === 'large-text') {
+        const fontSizes = { standard: DEFAULT_FONT_SIZE * LARGE_TEXT_SCALE };
+        await session.send('Page.setFontSizes', { fontSizes });
+      }
       await openApp(page);
       await reachState(page);
       await page.evaluate(() => document.fonts.ready);

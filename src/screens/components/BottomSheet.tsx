@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +7,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, MAX_SHEET_WIDTH, RADII, SPACING } from '../theme';
 import { FormScrollView } from './FormScrollView';
 import { Overlay, type OverlayProps } from './Overlay';
-import { SheetGrabber, SheetTitle } from './SheetTitle';
+import { SheetTitle } from './SheetTitle';
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
-interface BottomSheetProps extends OverlayProps {
+interface BottomSheetProps extends Omit<OverlayProps, 'onShown'> {
   /** Replaces the title and its Close button. Dragging it down closes the sheet. */
   header?: ReactNode;
   /** Stays below the scrolling content. */
@@ -21,6 +21,14 @@ interface BottomSheetProps extends OverlayProps {
 
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   const { isVisible, title, onClose, onHidden } = props;
+
+  // The overlay avoids only a keyboard that opens after it.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return (
     <Overlay alignment="bottom" {...{ isVisible, title, onClose, onHidden }}>
       <SheetPanel {...props} />
@@ -54,7 +62,7 @@ function SheetPanel({ title, header, footer, onClose, children }: BottomSheetPro
     <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <SheetGrabber />
+          <View style={styles.grabber} />
           {header ?? <SheetTitle title={title} onClose={onClose} />}
         </View>
       </GestureDetector>
@@ -74,6 +82,15 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADII.result,
     borderTopRightRadius: RADII.result,
     backgroundColor: colors.background,
+  },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.textSecondary,
+    opacity: 0.35,
   },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,6 +16,8 @@ export interface OverlayProps {
   title: string;
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
   onClose: () => void;
+  /** Called once the overlay has its own window. Android opens no keyboard for it before then. */
+  onShown?: () => void;
   /** Called once the overlay is gone. iOS cannot present another overlay before then. */
   onHidden?: () => void;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function Overlay({
   isVisible,
   title,
   onClose,
+  onShown = () => {},
   onHidden = () => {},
   alignment,
   children,
@@ -48,7 +51,9 @@ export function Overlay({
       aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalShow={onShown}
+      // onModalHide precedes the native dismissal, whose end only iOS reports and needs.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationIn={alignment === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={alignment === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
@@ -66,6 +71,8 @@ export function Overlay({
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           <View
+            // A flattened view would not receive the escape gesture.
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[styles.layer, styles[alignment], { paddingTop: insets.top + topMargin }]}
           >

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, RADII, SPACING } from '../theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-export function SheetGrabber(): ReactElement {
-  const styles = useStyles();
-  return <View style={styles.grabber} />;
-}
 
 interface SheetTitleProps {
   title: string;
@@ -15,7 +10,6 @@ interface SheetTitleProps {
 }
 
 export function SheetTitle({ title, onClose }: SheetTitleProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="heading" style={styles.title}>
@@ -26,16 +20,7 @@ export function SheetTitle({ title, onClose }: SheetTitleProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  grabber: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.textSecondary,
-    opacity: 0.35,
-  },
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -44,4 +29,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.xs,
   },
   title: { flex: 1 },
-}));
+});

@@ -1,5 +1,12 @@
 import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import {
   CONTROL_HEIGHT,
   createThemedStyles,
@@ -79,6 +86,9 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // On iOS this tints the cursor; on Android it would be an opaque highlight.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
           style={[styles.input, style]}
           onFocus={event => {
             setIsFocused(true);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Favorite } from '../../store/favorite';
 import { formatDate } from '../../utils/format/formatDate';
+import { formatSpokenEquation } from '../../utils/format/formatSpokenEquation';
 import { splitBalancedText } from '../../utils/format/splitBalancedText';
-import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
 import { EquationText } from '../components/EquationText';
 import { IconButton } from '../components/IconButton';
@@ -15,11 +15,6 @@ const ACCESSIBILITY_ACTIONS = EDIT_ACTIONS.map(name => ({
   name,
   label: FAVORITE_ACTIONS[name].label,
 }));
-
-/** Writes coefficients and charges as they are shown, so that voice control matches the label. */
-function getSpokenText(balancedText: string): string {
-  return balancedText.replace(/(?:^| )\d+/g, '$& ').replace(/\^\d*[+-]/g, typesetFormula);
-}
 
 interface FavoriteCardProps {
   favorite: Favorite;
@@ -35,7 +30,7 @@ export function FavoriteCard({ favorite, onLongPress, onAction }: FavoriteCardPr
   return (
     <View style={styles.card}>
       <Touchable
-        label={`${label}, ${getSpokenText(balancedText)}, ${dateText}`}
+        label={`${label}, ${formatSpokenEquation(balancedText)}, ${dateText}`}
         accessibilityHint="Opens it in Balance"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => {

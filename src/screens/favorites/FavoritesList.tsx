@@ -41,13 +41,13 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
 
   const runAction = useCallback<FavoriteActionHandler>(
     (action, favorite) => {
+      Keyboard.dismiss();
       setSwipedId(null);
       if (action === 'rename') {
         setRenamedFavorite(favorite);
       } else if (action === 'delete') {
         dispatch(deleteFavorite(favorite));
       } else {
-        Keyboard.dismiss();
         dispatch(openSavedEquation(favorite));
         openTab(action === 'balance' ? 'Balance' : 'Stoichiometry');
       }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import type { Favorite } from '../../store/favorite';
 import {
   findLabelError,
@@ -29,6 +29,7 @@ interface RenameDialogProps {
 
 export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactElement {
   const dispatch = useAppDispatch();
+  const inputRef = useRef<TextInput>(null);
   const [isVisible, setIsVisible] = useState(true);
   const [text, setText] = useState(favorite.label);
   const [attempt, setAttempt] = useState<'save' | 'dismiss' | null>(null);
@@ -60,6 +61,7 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
       title="Rename favorite"
       isVisible={isVisible}
       onClose={requestDismissal}
+      onShown={() => inputRef.current?.focus()}
       onHidden={onHidden}
       buttons={
         <>
@@ -74,6 +76,7 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
       }
     >
       <TextField
+        ref={inputRef}
         label="Label"
         caption="Label"
         variant="inset"
@@ -94,7 +97,6 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
             {getLabelLength(label)}/{MAX_LABEL_LENGTH}
           </AppText>
         }
-        autoFocus
         selectTextOnFocus
         autoCapitalize="sentences"
         returnKeyType="done"

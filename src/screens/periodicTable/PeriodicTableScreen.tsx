@@ -38,7 +38,6 @@ export function PeriodicTableScreen(): ReactElement {
   }, []);
 
   const openElement = useCallback((element: Element) => {
-    Keyboard.dismiss();
     setSelectedElement(element);
     setIsSheetVisible(true);
   }, []);

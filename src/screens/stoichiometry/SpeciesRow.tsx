@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
 import { useSpeciesIdentity } from '../../store/speciesIdentity';
@@ -46,10 +46,7 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
   }, [species, entry, identity, rowIndex]);
   const description = solution && describeRowResult(solution, rowIndex, sigFigs);
 
-  const openOptions = useCallback(() => {
-    Keyboard.dismiss();
-    setIsOptionsVisible(true);
-  }, []);
+  const openOptions = useCallback(() => setIsOptionsVisible(true), []);
   const closeOptions = useCallback(() => setIsOptionsVisible(false), []);
 
   return (
