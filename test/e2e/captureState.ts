@@ -70,6 +70,8 @@ export function captureState(
       await reachState(page);
       await page.evaluate(() => document.fonts.ready);
       if (layoutName === 'large-text') {
+        // Deferred content has to mount before it can be enlarged.
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
         await enlargeText(page);
       }
 

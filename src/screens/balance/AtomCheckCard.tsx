@@ -9,15 +9,17 @@ import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { ElementBadge } from '../components/ElementBadge';
 import { Icon } from '../components/Icon';
-import { SPACING } from '../theme';
+import { CATEGORY_COLORS, SPACING, useScheme } from '../theme';
 import { BalancingSteps } from './BalancingSteps';
 
 const CHECK_SIZE = 20;
 const DIGIT_WIDTH = 9;
 const MIN_COLUMN_DIGITS = 4.5;
+const MAX_COLUMN_WIDTH = 88;
 
 export function AtomCheckCard({ equation }: { equation: BalancedEquation }): ReactElement {
   const symbolTable = getSymbolTable(useCatalog());
+  const categoryColors = CATEGORY_COLORS[useScheme()];
   const { fontScale } = useWindowDimensions();
   const rows = getAtomBalance(equation.species).map(({ label, reactantTotal, productTotal }) => ({
     label,
@@ -26,7 +28,7 @@ export function AtomCheckCard({ equation }: { equation: BalancedEquation }): Rea
   const digitCount = Math.max(MIN_COLUMN_DIGITS, ...rows.map(({ totals }) => totals[0].length));
   const columnStyle = [
     styles.column,
-    { minWidth: Math.min(digitCount * DIGIT_WIDTH * fontScale, 88) },
+    { minWidth: Math.min(digitCount * DIGIT_WIDTH * fontScale, MAX_COLUMN_WIDTH) },
   ];
 
   return (
@@ -56,7 +58,7 @@ export function AtomCheckCard({ equation }: { equation: BalancedEquation }): Rea
           >
             <ElementBadge
               symbol={atomType?.symbol ?? '±'}
-              category={atomType?.element.category ?? 'unknown'}
+              backgroundColor={categoryColors[atomType?.element.category ?? 'unknown']}
             />
             <AppText numberOfLines={1} style={styles.name}>
               {name}

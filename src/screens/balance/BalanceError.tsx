@@ -4,13 +4,11 @@ import type { SourceRange } from '../../utils/chemistry/types';
 import { formatEquationError } from '../../utils/format/formatEquationError';
 import { AppText } from '../components/AppText';
 import { Notice } from '../components/Notice';
-import { createThemedStyles, SPACING } from '../theme';
+import { createThemedStyles, NO_BREAK_SPACE, SPACING } from '../theme';
+import { getExcerpt } from './getExcerpt';
 import { SuggestionList } from './SuggestionList';
 
-const CONTEXT_LENGTH = 14;
-const MAX_MARKED_LENGTH = 40;
 const THIN_SPACE = '\u2009';
-const NO_BREAK_SPACE = '\u00A0';
 
 function ErrorExcerpt({
   inputText,
@@ -20,17 +18,15 @@ function ErrorExcerpt({
   range: SourceRange;
 }): ReactElement {
   const styles = useStyles();
-  const start = Math.max(0, range.start - CONTEXT_LENGTH);
-  const end = Math.min(range.end + CONTEXT_LENGTH, range.start + MAX_MARKED_LENGTH);
-  const markedText = inputText.slice(range.start, Math.min(range.end, end));
+  const { before, marked, after } = getExcerpt(inputText, range);
 
   return (
     <AppText color="textSecondary">
-      {(start > 0 ? '… ' : '') + inputText.slice(start, range.start)}
+      {before}
       <AppText variant="bodyMedium" color="onError" style={styles.mark}>
-        {THIN_SPACE + markedText.replace(/\s/g, NO_BREAK_SPACE) + THIN_SPACE}
+        {THIN_SPACE + marked.replace(/\s/g, NO_BREAK_SPACE) + THIN_SPACE}
       </AppText>
-      {inputText.slice(range.end, end) + (end < inputText.length ? ' …' : '')}
+      {after}
     </AppText>
   );
 }

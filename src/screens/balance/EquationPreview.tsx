@@ -18,7 +18,7 @@ export function EquationPreview(): ReactElement {
     <View style={styles.preview}>
       {draftText.trim() === '' ? (
         <AppText variant="caption" color="textSecondary">
-          Type formulas or names, with {'->'} or = as the arrow.
+          Formulas or names; {'->'} or = is the arrow.
         </AppText>
       ) : (
         <TypesetEquation terms={terms} variant="field" />

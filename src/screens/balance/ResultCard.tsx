@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useCatalog } from '../../store/hooks';
 import { copyText, shareText } from '../../store/textThunks';
 import { useCurrentFavorite } from '../../store/useCurrentFavorite';
@@ -8,14 +8,14 @@ import type { BalancedEquation } from '../../utils/chemistry/types';
 import { REACTION_TYPE_LABELS } from '../../utils/format/formatBalanceResult';
 import { formatEquation, formatTerm } from '../../utils/format/formatEquation';
 import { AppText } from '../components/AppText';
+import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { EquationText } from '../components/EquationText';
-import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { useOpenTab } from '../components/useAppNavigation';
-import { createThemedStyles, RADII, SPACING, type TextVariant } from '../theme';
+import { SPACING, type TextVariant } from '../theme';
 
 const ACTION_SIZE = 48;
 
@@ -31,7 +31,6 @@ function getTextVariant({ species }: BalancedEquation): TextVariant {
 }
 
 export function ResultCard({ equation }: { equation: BalancedEquation }): ReactElement {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const { isSaved, saveFavorite } = useCurrentFavorite();
@@ -47,12 +46,7 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
   return (
     <Card variant="result">
       <View style={styles.header}>
-        <View style={styles.badge}>
-          <Icon name="check-circle" color="resultAccent" size={16} />
-          <AppText variant="label" color="resultAccent">
-            Balanced
-          </AppText>
-        </View>
+        <Badge text="Balanced" tone="result" icon="check-circle" />
         {reactionType && (
           <AppText variant="label" color="resultSecondary">
             {REACTION_TYPE_LABELS[reactionType]}
@@ -99,7 +93,7 @@ export function ResultCard({ equation }: { equation: BalancedEquation }): ReactE
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -107,19 +101,9 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.sm,
-    paddingRight: 10,
-    paddingVertical: 3,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.resultControl,
-  },
   // On a narrow card the icons wrap to a row of their own, and only then stretch.
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
   mainAction: { flexGrow: 100, minHeight: ACTION_SIZE, paddingHorizontal: SPACING.sm },
   iconActions: { flexDirection: 'row', flexGrow: 1, gap: SPACING.sm },
   action: { flexGrow: 1, minHeight: ACTION_SIZE },
-}));
+});

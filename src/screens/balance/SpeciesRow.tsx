@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectSigFigs } from '../../store/settingsSlice';
 import { useSpeciesIdentity } from '../../store/speciesIdentity';
@@ -15,6 +15,8 @@ import { useAppNavigation } from '../components/useAppNavigation';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme';
 
 const ICON_SIZE = 20;
+/** With less room than this beside the formula, the name takes a line of its own. */
+const MIN_NAME_WIDTH = 72;
 
 interface SpeciesRowProps {
   species: Species;
@@ -24,6 +26,7 @@ interface SpeciesRowProps {
 /** Opens the species' detail, or the isomer choice while it could be any of several substances. */
 export function SpeciesRow({ species, onChooseIsomer }: SpeciesRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const { substance, candidates } = useSpeciesIdentity(species);
   const molarMassText = formatSignificant(species.molarMass, useAppSelector(selectSigFigs));
   const { formula } = species;
@@ -53,7 +56,7 @@ export function SpeciesRow({ species, onChooseIsomer }: SpeciesRowProps): ReactE
             <AppText
               color={isUndecided ? 'accent' : 'textSecondary'}
               numberOfLines={2}
-              style={styles.name}
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
             >
               {name}
             </AppText>
@@ -96,7 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   formula: { minWidth: '38%', maxWidth: '100%' },
-  // Goes to a line of its own only beside a long formula.
-  name: { flexGrow: 1, flexBasis: 72 },
+  name: { flexGrow: 1, flexShrink: 1 },
   chevron: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
 });

@@ -3,10 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PreviewTerm } from '../../utils/chemistry';
 import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
-import { SPACING, type TextVariant } from '../theme';
+import { HAIR_SPACE, NO_BREAK_SPACE, SPACING, type TextVariant } from '../theme';
 
-const HAIR_SPACE = '\u200A';
-const NO_BREAK_SPACE = '\u00A0';
 const MAX_LINES_PER_SIDE = 5;
 
 function getOperator(term: PreviewTerm, nextTerm: PreviewTerm | undefined): string {

@@ -40,6 +40,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
 function SheetPanel({ title, header, footer, onClose, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -59,17 +60,21 @@ function SheetPanel({ title, header, footer, onClose, children }: BottomSheetPro
   });
 
   return (
-    <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, dragStyle]}>
+    <Animated.View style={[styles.sheet, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.grabber} />
           {header ?? <SheetTitle title={title} onClose={onClose} />}
         </View>
       </GestureDetector>
-      <FormScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+      <FormScrollView
+        tabIndex={0}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+      >
         {children}
       </FormScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -82,6 +87,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADII.result,
     borderTopRightRadius: RADII.result,
     backgroundColor: colors.background,
+    // Outlines the sheet against the backdrop in the dark theme.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   grabber: {
     alignSelf: 'center',
@@ -94,5 +101,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ElementCategory } from '../../utils/catalog/types';
-import { CATEGORY_COLORS, FONTS, RADII, useScheme } from '../theme';
+import { FONTS, RADII, useColors } from '../theme';
 import { AppText } from './AppText';
 
 interface ElementBadgeProps {
   symbol: string;
-  category: ElementCategory;
+  backgroundColor: string;
+  textColor?: string;
 }
 
-export function ElementBadge({ symbol, category }: ElementBadgeProps): ReactElement {
-  const backgroundColor = CATEGORY_COLORS[useScheme()][category];
+export function ElementBadge({
+  symbol,
+  backgroundColor,
+  textColor,
+}: ElementBadgeProps): ReactElement {
+  const colors = useColors();
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="label" style={styles.symbol}>
+      <AppText variant="label" style={[styles.symbol, { color: textColor ?? colors.text }]}>
         {symbol}
       </AppText>
     </View>

@@ -48,6 +48,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.result,
     backgroundColor: colors.accentSurface,
   },
-  text: { maxWidth: 320, textAlign: 'center' },
+  text: { maxWidth: 288, textAlign: 'center' },
   actions: { width: '100%', maxWidth: 320, gap: SPACING.sm, marginTop: SPACING.md },
 }));

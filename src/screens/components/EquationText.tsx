@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Side, Species } from '../../utils/chemistry/types';
 import { formatEquation } from '../../utils/format/formatEquation';
 import { typesetFormula } from '../../utils/format/typesetFormula';
-import { TYPOGRAPHY, type ColorName, type TextVariant } from '../theme';
+import { HAIR_SPACE, NO_BREAK_SPACE, TYPOGRAPHY, type ColorName, type TextVariant } from '../theme';
 import { AppText } from './AppText';
 
 export type EquationTerm = Pick<Species, 'side' | 'coefficient' | 'formula' | 'stateLabel'>;
 
 const SIDES: Side[] = ['reactant', 'product'];
-const HAIR_SPACE = '\u200A';
-const NO_BREAK_SPACE = '\u00A0';
 const TERM_GAP_EM = 0.27;
 
 const PALETTES = {

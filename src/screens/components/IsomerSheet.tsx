@@ -24,7 +24,6 @@ interface IsomerSheetProps {
   isVisible: boolean;
   /** Also called after a choice, which the sheet itself stores. */
   onClose: () => void;
-  onHidden?: () => void;
 }
 
 /** Lets the user say which of the substances with a species' formula is meant. */

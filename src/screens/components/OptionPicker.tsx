@@ -120,6 +120,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.sm,
     borderTopLeftRadius: RADII.result,
     borderTopRightRadius: RADII.result,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   option: { paddingHorizontal: SPACING.xs },
 }));

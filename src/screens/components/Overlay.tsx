@@ -8,7 +8,7 @@ import { SPACING, TOUCH_TARGET_SIZE, useColors, useIsCompactHeight } from '../th
 
 const ANIMATION_DURATION_MS = 200;
 /** A backdrop that fades out for longer than this flickers as the modal unmounts. */
-const MINIMUM_DURATION_MS = 1;
+const MIN_DURATION_MS = 1;
 
 export interface OverlayProps {
   isVisible: boolean;
@@ -36,7 +36,7 @@ export function Overlay({
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const topMargin = useIsCompactHeight() ? SPACING.md : TOUCH_TARGET_SIZE;
-  const durationMs = useReducedMotion() ? MINIMUM_DURATION_MS : ANIMATION_DURATION_MS;
+  const durationMs = useReducedMotion() ? MIN_DURATION_MS : ANIMATION_DURATION_MS;
   // Most overlays on a screen are never opened, so none mounts before it is.
   const [hasOpened, setHasOpened] = useState(isVisible);
   if (isVisible && !hasOpened) {
@@ -61,7 +61,7 @@ export function Overlay({
       customBackdrop={<View style={[styles.layer, { backgroundColor: colors.backdrop }]} />}
       backdropOpacity={1}
       backdropTransitionInTiming={durationMs}
-      backdropTransitionOutTiming={MINIMUM_DURATION_MS}
+      backdropTransitionOutTiming={MIN_DURATION_MS}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent

@@ -1,9 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MISSING_VALUE } from '../../utils/format/formatNumber';
 import { createThemedStyles, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Fits "Electronegativity" on one line. With large text, each tile therefore takes a whole row. */
+const MIN_TILE_WIDTH = 130;
+/** The largest scale at which that width fits at 320 pt. */
+const MAX_WIDTH_SCALE = 2.2;
 
 interface PropertyTileProps {
   name: string;
@@ -17,6 +22,11 @@ interface PropertyTileProps {
 /** A key figure. Its accessible name is "name: value unit, note". */
 export function PropertyTile({ name, value, unit, note, onCopy }: PropertyTileProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = [
+    styles.tile,
+    { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) },
+  ];
   const isMissing = value === MISSING_VALUE;
   const hasUnit = unit !== undefined && !isMissing;
   const valueText = hasUnit ? `${value} ${unit}` : value;
@@ -43,12 +53,12 @@ export function PropertyTile({ name, value, unit, note, onCopy }: PropertyTilePr
       label={label}
       accessibilityHint="Copies the value"
       onPress={() => onCopy(valueText)}
-      style={styles.tile}
+      style={tileStyle}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={label} style={styles.tile}>
+    <View accessible role="group" aria-label={label} style={tileStyle}>
       {content}
     </View>
   );

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { WorkedStep } from '../../utils/format/workedStep';
-import { createThemedStyles, RADII, SPACING } from '../theme';
+import { createThemedStyles, NO_BREAK_SPACE, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 
-const NO_BREAK_SPACE = '\u00A0';
 const SPACE_BEFORE_UNIT = /(\d) (?=[a-zµ°])/gi;
 
 export function StepList({ steps }: { steps: WorkedStep[] }): ReactElement {

@@ -110,7 +110,7 @@ function NoMatches(): ReactElement {
     <EmptyState
       icon="magnify"
       title="No favorite found"
-      message="Try part of a label, or a formula such as H2O."
+      message="Try part of a label, or a formula."
     />
   );
 }

@@ -28,7 +28,11 @@ export function FavoritesScreen(): ReactElement {
               title="No favorites yet"
               message="Star an equation on the Balance tab to keep it here."
             >
-              <Button label="Go to Balance" onPress={() => openTab('Balance')} />
+              <Button
+                label="Go to Balance"
+                icon="scale-balance"
+                onPress={() => openTab('Balance')}
+              />
             </EmptyState>
           )}
         </ScrollView>

@@ -12,11 +12,11 @@ import { ElementGrid } from './grid/ElementGrid';
 import { TablePanel } from './panel/TablePanel';
 import { computeTableLayout, RULER_HEIGHT } from './tableLayout';
 import { TableViewport } from './zoom/TableViewport';
-import { MINIMUM_ZOOM, useTableZoom } from './zoom/useTableZoom';
+import { MIN_ZOOM, useTableZoom } from './zoom/useTableZoom';
 import { ZoomBar } from './zoom/ZoomBar';
 
 /** With less room than this under the table, as above a keyboard, the search covers the table. */
-const MINIMUM_SEARCH_HEIGHT = 200;
+const MIN_SEARCH_HEIGHT = 200;
 
 interface TableExplorerProps {
   coloring: Coloring;
@@ -52,13 +52,13 @@ export const TableExplorer = memo(function TableExplorer(props: TableExplorerPro
   const highlightedEntry = legendEntries.find(entry => entry.label === highlightedLabel);
 
   const tableBottom = RULER_HEIGHT + Math.round(layout.tableSize.height) + SPACING.sm;
-  const isTableCovered = query !== null && height - tableBottom < MINIMUM_SEARCH_HEIGHT;
+  const isTableCovered = query !== null && height - tableBottom < MIN_SEARCH_HEIGHT;
   const panelPosition =
     layout.sidePanelWidth > 0
       ? { top: 0, left: width - layout.sidePanelWidth }
       : { top: isTableCovered ? 0 : tableBottom, left: 0 };
   const panelFade = useAnimatedStyle(() => ({
-    opacity: interpolate(camera.get().zoom, [1, MINIMUM_ZOOM], [1, 0], 'clamp'),
+    opacity: interpolate(camera.get().zoom, [1, MIN_ZOOM], [1, 0], 'clamp'),
   }));
 
   // The dragged cell stays under the pointer, so the end of a mouse drag also reports a press.

@@ -12,13 +12,13 @@ export const RULER_HEIGHT = 18;
 /** The height of the minimap and legend under the zoomed table in portrait. */
 export const ZOOM_BAR_HEIGHT = 116;
 
-const MAXIMUM_CELL_ASPECT = 1.3;
-const MINIMUM_CELL_HEIGHT = 18;
+const MAX_CELL_ASPECT = 1.3;
+const MIN_CELL_HEIGHT = 18;
 /** In portrait, the fitted table leaves the rest of the window's height to the legend. */
-const MAXIMUM_HEIGHT_FRACTION = 0.46;
-const MINIMUM_LANDSCAPE_WIDTH = 560;
+const MAX_HEIGHT_FRACTION = 0.46;
+const MIN_LANDSCAPE_WIDTH = 560;
 const SIDE_PANEL_FRACTION = 0.28;
-const MINIMUM_SIDE_PANEL_WIDTH = 224;
+const MIN_SIDE_PANEL_WIDTH = 224;
 
 export interface Size {
   width: number;
@@ -37,7 +37,7 @@ export interface TableLayout {
 }
 
 export function isLandscape(frame: Size): boolean {
-  return frame.width > frame.height && frame.width >= MINIMUM_LANDSCAPE_WIDTH;
+  return frame.width > frame.height && frame.width >= MIN_LANDSCAPE_WIDTH;
 }
 
 /** The top edge of the 1-based gridRow, in rows. */
@@ -49,7 +49,7 @@ export function getRowOffset(gridRow: number): number {
 export function computeTableLayout(contentSize: Size, frame: Size): TableLayout {
   const hasSidePanel = isLandscape(frame);
   const sidePanelWidth = hasSidePanel
-    ? Math.max(MINIMUM_SIDE_PANEL_WIDTH, contentSize.width * SIDE_PANEL_FRACTION)
+    ? Math.max(MIN_SIDE_PANEL_WIDTH, contentSize.width * SIDE_PANEL_FRACTION)
     : 0;
   const viewportSize = {
     width: contentSize.width - sidePanelWidth - RULER_WIDTH - SPACING.xs,
@@ -58,11 +58,11 @@ export function computeTableLayout(contentSize: Size, frame: Size): TableLayout 
       contentSize.height - RULER_HEIGHT - (hasSidePanel ? SPACING.xs : ZOOM_BAR_HEIGHT),
     ),
   };
-  const heightLimit = hasSidePanel ? viewportSize.height : frame.height * MAXIMUM_HEIGHT_FRACTION;
+  const heightLimit = hasSidePanel ? viewportSize.height : frame.height * MAX_HEIGHT_FRACTION;
   const width = viewportSize.width / COLUMN_COUNT;
   const height = Math.min(
-    width * MAXIMUM_CELL_ASPECT,
-    Math.max(MINIMUM_CELL_HEIGHT, heightLimit / ROW_EXTENT),
+    width * MAX_CELL_ASPECT,
+    Math.max(MIN_CELL_HEIGHT, heightLimit / ROW_EXTENT),
   );
 
   return {

@@ -9,8 +9,8 @@ import {
 import type { Species } from '../../utils/chemistry/types';
 import { typesetFormula } from '../../utils/format/typesetFormula';
 import { Chip } from '../components/Chip';
+import { ChipGroup } from '../components/ChipGroup';
 import { Notice } from '../components/Notice';
-import { ChipGroup } from './ChipGroup';
 
 const SIMPLE_NOTICES = {
   no_amount: {

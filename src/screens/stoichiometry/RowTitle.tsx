@@ -7,10 +7,8 @@ import { formatTerm } from '../../utils/format/formatEquation';
 import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
 import { SelectField } from '../components/SelectField';
-import { SPACING } from '../theme';
+import { HAIR_SPACE, SPACING } from '../theme';
 import { STATE_OPTIONS, type RowModel } from './rowModel';
-
-const HAIR_SPACE = '\u200A';
 
 /** The coefficient, the formula and the state picker. */
 export const RowTitle = memo(function RowTitle({ row }: { row: RowModel }): ReactElement {

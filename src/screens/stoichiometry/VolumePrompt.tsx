@@ -8,9 +8,9 @@ import { isVolumeUnit } from '../../utils/chemistry/stoichiometry/units';
 import { typesetFormula } from '../../utils/format/typesetFormula';
 import { AppText } from '../components/AppText';
 import { Chip } from '../components/Chip';
+import { ChipGroup } from '../components/ChipGroup';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { createThemedStyles, RADII, SPACING } from '../theme';
-import { ChipGroup } from './ChipGroup';
 import type { RowModel } from './rowModel';
 
 interface VolumePromptProps {

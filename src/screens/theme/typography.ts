@@ -23,3 +23,7 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+export const NO_BREAK_SPACE = '\u00A0';
+/** Separates a coefficient from its formula. */
+export const HAIR_SPACE = '\u200A';

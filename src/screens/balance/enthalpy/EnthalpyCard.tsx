@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSpeciesIdentities } from '../../../store/speciesIdentity';
 import { computeReactionEnthalpy } from '../../../utils/chemistry';
@@ -34,14 +34,16 @@ export function EnthalpyCard({ equation }: { equation: BalancedEquation }): Reac
         <>
           <AppText>ΔH° needs a formation enthalpy for every species.</AppText>
           {result.missingSpecies.map(({ speciesIndex, ...cause }) => (
-            <MissingSpeciesRow
-              key={speciesIndex}
-              species={identifiedSpecies[speciesIndex]}
-              cause={cause}
-              onChoose={() =>
-                setSheet({ species: equation.species[speciesIndex], isVisible: true })
-              }
-            />
+            <Fragment key={speciesIndex}>
+              <Divider />
+              <MissingSpeciesRow
+                species={identifiedSpecies[speciesIndex]}
+                cause={cause}
+                onChoose={() =>
+                  setSheet({ species: equation.species[speciesIndex], isVisible: true })
+                }
+              />
+            </Fragment>
           ))}
         </>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSigFigs } from '../../../store/settingsSlice';
 import type { ReactionEnthalpy } from '../../../utils/chemistry';
@@ -9,26 +9,21 @@ import {
   formatChange,
 } from '../../../utils/format/formatEnthalpy';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { DetailRow } from '../../components/DetailRow';
-import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
 export function EnthalpySummary({ reaction }: { reaction: ReactionEnthalpy }): ReactElement {
-  const styles = useStyles();
   const sigFigs = useAppSelector(selectSigFigs);
   const { enthalpyKj, entropyJPerK, gibbsEnergyKj } = reaction;
   const { kind, explanation } = describeEnthalpy(enthalpyKj);
-  const isExothermic = enthalpyKj < 0;
 
   return (
     <>
       <View>
         <View style={styles.headline}>
           <AppText variant="value">{`ΔH° = ${formatChange(enthalpyKj, sigFigs)} kJ`}</AppText>
-          <View style={[styles.badge, isExothermic && styles.exothermicBadge]}>
-            <AppText variant="label" color={isExothermic ? 'warning' : 'accent'}>
-              {kind}
-            </AppText>
-          </View>
+          <Badge text={kind} tone={enthalpyKj < 0 ? 'warning' : 'accent'} />
         </View>
         <AppText variant="caption" color="textSecondary">
           {explanation}
@@ -50,7 +45,7 @@ export function EnthalpySummary({ reaction }: { reaction: ReactionEnthalpy }): R
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -59,11 +54,4 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.xs,
     marginBottom: SPACING.xs,
   },
-  badge: {
-    paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.accentSurface,
-  },
-  exothermicBadge: { backgroundColor: colors.warningSurface },
-}));
+});

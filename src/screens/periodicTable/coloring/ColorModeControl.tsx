@@ -1,13 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ELEMENT_PROPERTIES, type ElementPropertyId } from '../../../utils/catalog';
-import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { Icon } from '../../components/Icon';
 import { OptionRow } from '../../components/OptionRow';
+import { Segment } from '../../components/Segment';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Touchable } from '../../components/Touchable';
-import { createThemedStyles, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { STATE_MODE_NAME } from './createColoring';
 import type { ColorMode } from './types';
 
@@ -32,10 +30,9 @@ export const ColorModeControl = memo(function ColorModeControl({
   mode,
   onChange,
 }: ColorModeControlProps): ReactElement {
-  const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const sheetOption = SHEET_OPTIONS.find(option => option.value === mode);
-  const moreColor = sheetOption ? 'text' : 'textSecondary';
+
   const closeSheet = (): void => setIsSheetVisible(false);
 
   return (
@@ -46,18 +43,13 @@ export const ColorModeControl = memo(function ColorModeControl({
         value={mode}
         onChange={onChange}
         trailing={
-          <Touchable
+          <Segment
             label="More"
+            trailingIcon="menu-down"
             accessibilityValue={{ text: sheetOption?.label }}
-            hitSlop={{ top: 3, bottom: 3 }}
+            isSelected={sheetOption !== undefined}
             onPress={() => setIsSheetVisible(true)}
-            style={[styles.more, sheetOption && styles.selectedMore]}
-          >
-            <AppText variant="bodyMedium" color={moreColor}>
-              More
-            </AppText>
-            <Icon name="menu-down" color={moreColor} size={18} />
-          </Touchable>
+          />
         }
       />
       <BottomSheet isVisible={isSheetVisible} title="Color by" onClose={closeSheet}>
@@ -79,17 +71,6 @@ export const ColorModeControl = memo(function ColorModeControl({
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  more: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 38,
-    marginVertical: 3,
-    paddingLeft: SPACING.sm,
-    borderRadius: 10,
-  },
-  selectedMore: { backgroundColor: colors.surface, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.12)' },
+const styles = StyleSheet.create({
   options: { marginHorizontal: -SPACING.md },
-}));
+});

@@ -5,6 +5,7 @@ import { ELEMENT_PROPERTIES } from '../../../utils/catalog';
 import type { Element } from '../../../utils/catalog/types';
 import { formatDiscoveryYear, formatOxidationStates } from '../../../utils/format/formatElement';
 import { formatReferenceValue, MISSING_VALUE } from '../../../utils/format/formatNumber';
+import { formatPropertyNotes } from '../../../utils/format/formatPropertyNotes';
 import { formatTemperature } from '../../../utils/format/formatTemperature';
 import { DENSITY_UNIT_SYMBOLS, STATE_LABELS } from '../../../utils/format/physicalLabels';
 import { Card } from '../../components/Card';
@@ -21,6 +22,10 @@ const KEY_PROPERTIES = [
 
 function formatWithUnit(value: number | null, unit: string): string {
   return value === null ? MISSING_VALUE : `${formatReferenceValue(value)} ${unit}`;
+}
+
+function appendNote(text: string, note: string | undefined): string {
+  return note ? `${text} (${note})` : text;
 }
 
 function DetailCard({ rows }: { rows: Record<string, string> }): ReactElement {
@@ -54,16 +59,22 @@ export function KeyFigures({ element }: { element: Element }): ReactElement {
 
 export function SubstanceCard({ element }: { element: Element }): ReactElement {
   const temperatureUnit = useAppSelector(selectTemperatureUnit);
-  const { stateAt25C, meltingPointC, boilingPointC, sublimes, densityValue, densityUnit } = element;
-  // A solid that sublimes at 1 atm melts only at a higher pressure.
-  const meltingNote = sublimes && meltingPointC !== null ? ' (under pressure)' : '';
-  const boilingNote = sublimes ? ' (sublimes)' : '';
-  const densityNote = stateAt25C === 'gas' ? ' (ideal gas, 25 °C)' : '';
+  const { stateAt25C, meltingPointC, boilingPointC, densityValue, densityUnit } = element;
+  const notes = formatPropertyNotes(element, temperatureUnit);
   const rows = {
     'State at 25 °C': stateAt25C === 'unknown' ? MISSING_VALUE : STATE_LABELS[stateAt25C],
-    'Melting point': formatTemperature(meltingPointC, temperatureUnit) + meltingNote,
-    'Boiling point': formatTemperature(boilingPointC, temperatureUnit) + boilingNote,
-    Density: formatWithUnit(densityValue, DENSITY_UNIT_SYMBOLS[densityUnit]) + densityNote,
+    'Melting point': appendNote(
+      formatTemperature(meltingPointC, temperatureUnit),
+      notes.meltingPoint,
+    ),
+    'Boiling point': appendNote(
+      formatTemperature(boilingPointC, temperatureUnit),
+      notes.boilingPoint,
+    ),
+    Density: appendNote(
+      formatWithUnit(densityValue, DENSITY_UNIT_SYMBOLS[densityUnit]),
+      notes.density,
+    ),
   };
   return <DetailCard rows={rows} />;
 }

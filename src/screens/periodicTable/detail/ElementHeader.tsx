@@ -9,7 +9,7 @@ import { CATEGORY_COLORS, FONTS, RADII, SPACING, useIsCompactHeight, useScheme }
 const TILE_SIZE = 80;
 const COMPACT_TILE_SIZE = 56;
 /** The header does not scroll, so larger text would leave the figures no room. */
-const MAXIMUM_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.3;
 
 interface ElementHeaderProps {
   element: Element;
@@ -45,13 +45,13 @@ export function ElementHeader({ element, onClose }: ElementHeaderProps): ReactEl
           variant="value"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {element.name}
         </AppText>
         <View style={isCompact && styles.compactCaptions}>
           {[CATEGORY_NAMES[element.category], formatTablePosition(element)].map(text => (
-            <AppText key={text} color="textSecondary" maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}>
+            <AppText key={text} color="textSecondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {text}
             </AppText>
           ))}

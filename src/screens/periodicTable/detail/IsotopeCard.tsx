@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Element } from '../../../utils/catalog/types';
 import { formatReferenceValue, formatSuperscript } from '../../../utils/format/formatNumber';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { FractionBar } from '../../components/FractionBar';
+import { SPACING, useColors } from '../../theme';
 
 export function IsotopeCard({ element }: { element: Element }): ReactElement {
-  const styles = useStyles();
+  const colors = useColors();
   const { name, symbol, naturalIsotopes } = element;
 
   if (naturalIsotopes.length === 0) {
@@ -33,9 +34,11 @@ export function IsotopeCard({ element }: { element: Element }): ReactElement {
             <AppText variant="bodyMedium" style={styles.isotope}>
               {formatSuperscript(massNumber) + symbol}
             </AppText>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${abundancePercent}%` }]} />
-            </View>
+            <FractionBar
+              fraction={abundancePercent / 100}
+              color={colors.accent}
+              style={styles.bar}
+            />
             <AppText isTabular style={styles.abundance}>
               {abundanceText}
             </AppText>
@@ -46,10 +49,9 @@ export function IsotopeCard({ element }: { element: Element }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   isotope: { minWidth: 48 },
-  track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceMuted },
-  bar: { minWidth: 2, height: '100%', borderRadius: RADII.pill, backgroundColor: colors.accent },
+  bar: { flex: 1 },
   abundance: { minWidth: 80, textAlign: 'right' },
-}));
+});

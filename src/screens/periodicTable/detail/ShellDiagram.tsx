@@ -6,7 +6,7 @@ const SIZE = 108;
 const CENTER = SIZE / 2;
 const NUCLEUS_RADIUS = 8;
 const OUTER_SHELL_RADIUS = 49;
-const MAXIMUM_ELECTRON_RADIUS = 3.6;
+const MAX_ELECTRON_RADIUS = 3.6;
 
 function createCirclePath(x: number, y: number, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
@@ -27,7 +27,7 @@ function createElectronsPath(electronCount: number, shellRadius: number, radius:
 export function ShellDiagram({ electronsPerShell }: { electronsPerShell: number[] }): ReactElement {
   const colors = useColors();
   const spacing = (OUTER_SHELL_RADIUS - NUCLEUS_RADIUS) / electronsPerShell.length;
-  const electronRadius = Math.min(MAXIMUM_ELECTRON_RADIUS, spacing * 0.3);
+  const electronRadius = Math.min(MAX_ELECTRON_RADIUS, spacing * 0.3);
   const shellRadii = electronsPerShell.map((_, index) => NUCLEUS_RADIUS + spacing * (index + 1));
   const shellPaths = shellRadii.map(radius => createCirclePath(CENTER, CENTER, radius));
   const electronPaths = electronsPerShell.map((electronCount, index) =>

@@ -1,11 +1,11 @@
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { type TextStyle, type ViewStyle } from 'react-native';
 import { FONTS } from '../../theme';
 import type { Size } from '../tableLayout';
 
 /** The cell sizes from which each line of text is legible. */
-const NUMBER_MINIMUM_SIZE = 26;
-const VALUE_MINIMUM_SIZE = 40;
-const NAME_MINIMUM_SIZE = 56;
+const MIN_SIZE_FOR_NUMBER = 26;
+const MIN_SIZE_FOR_VALUE = 40;
+const MIN_SIZE_FOR_NAME = 56;
 /** The average width of a character, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.56;
 
@@ -28,9 +28,9 @@ export function createCellStyles(pitch: Size): CellStyles {
   const gap = Math.min(4, size * 0.07);
   const width = pitch.width - gap;
   const height = pitch.height - gap;
-  const hasNumber = size >= NUMBER_MINIMUM_SIZE;
-  const hasValue = size >= VALUE_MINIMUM_SIZE;
-  const hasName = size >= NAME_MINIMUM_SIZE;
+  const hasNumber = size >= MIN_SIZE_FOR_NUMBER;
+  const hasValue = size >= MIN_SIZE_FOR_VALUE;
+  const hasName = size >= MIN_SIZE_FOR_NAME;
 
   /** A line whose vertical center is at centerFraction of the cell's height. */
   function createLine(fontFamily: string, fontSize: number, centerFraction: number): TextStyle {
@@ -60,25 +60,19 @@ export function createCellStyles(pitch: Size): CellStyles {
 
   const captionSize = Math.max(8.5, size * 0.155);
   const numberCenter = (captionSize * 0.6 + size * 0.045) / height;
-  const { box, symbol, number, name, value } = StyleSheet.create({
-    box: { position: 'absolute', width, height, borderRadius: size * 0.15 },
-    symbol: createSymbolLine(),
-    number: {
-      ...createLine(FONTS.regular, captionSize, numberCenter),
-      left: size * 0.09,
-      textAlign: 'left',
-    },
-    name: createLine(FONTS.medium, captionSize, 0.68),
-    value: createLine(FONTS.regular, captionSize, hasName ? 0.85 : 0.83),
-  });
+  const numberLine: TextStyle = {
+    ...createLine(FONTS.regular, captionSize, numberCenter),
+    left: size * 0.09,
+    textAlign: 'left',
+  };
   return {
     pitch,
     width,
-    box,
-    symbol,
-    number: hasNumber ? number : null,
-    name: hasName ? name : null,
-    value: hasValue ? value : null,
+    box: { position: 'absolute', width, height, borderRadius: size * 0.15 },
+    symbol: createSymbolLine(),
+    number: hasNumber ? numberLine : null,
+    name: hasName ? createLine(FONTS.medium, captionSize, 0.68) : null,
+    value: hasValue ? createLine(FONTS.regular, captionSize, hasName ? 0.85 : 0.83) : null,
   };
 }
 

@@ -6,9 +6,9 @@ import { SearchField } from '../../components/SearchField';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme';
 import { isLandscape } from '../tableLayout';
 
-const MAXIMUM_QUERY_LENGTH = 40;
+const MAX_QUERY_LENGTH = 40;
 /** The largest scale at which the placeholder fits at 320 pt. */
-const MAXIMUM_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.3;
 
 interface SearchBarProps {
   /** Null while the user is not searching. */
@@ -38,8 +38,8 @@ export function SearchBar({
         label="Find an element"
         placeholder={isInSidePanel ? 'Search' : 'Find an element'}
         value={query ?? ''}
-        maxLength={MAXIMUM_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAXIMUM_TEXT_SCALE}
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         trailing={null}
         onFocus={() => onQueryChange(query ?? '')}
         onChangeText={onQueryChange}

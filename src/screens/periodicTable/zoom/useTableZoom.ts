@@ -17,11 +17,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { TableLayout } from '../tableLayout';
 
 /** A pinch that ends below this zoom returns to the fitted table. */
-export const MINIMUM_ZOOM = 1.2;
+export const MIN_ZOOM = 1.2;
 /** The zoom button makes cells at least this large, which shows all of their text. */
 const DETAILED_CELL_SIZE = 62;
-const MINIMUM_BUTTON_ZOOM = 1.8;
-const MAXIMUM_CELL_SIZE = 130;
+const MIN_BUTTON_ZOOM = 1.8;
+const MAX_CELL_SIZE = 130;
 const TIMING = { duration: 220 };
 
 interface Point {
@@ -61,8 +61,8 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
   const pinchAnchor = useSharedValue<Point | null>(null);
 
   const fittedCellSize = Math.min(cellSize.width, cellSize.height);
-  const buttonZoom = Math.max(MINIMUM_BUTTON_ZOOM, DETAILED_CELL_SIZE / fittedCellSize);
-  const maximumZoom = Math.max(buttonZoom, MAXIMUM_CELL_SIZE / fittedCellSize);
+  const buttonZoom = Math.max(MIN_BUTTON_ZOOM, DETAILED_CELL_SIZE / fittedCellSize);
+  const maximumZoom = Math.max(buttonZoom, MAX_CELL_SIZE / fittedCellSize);
 
   function getMaximumScroll(dimension: 'width' | 'height', atZoom: number): number {
     'worklet';
@@ -125,7 +125,7 @@ export function useTableZoom({ cellSize, tableSize, viewportSize }: TableLayout)
     },
     onDeactivate: () => {
       'worklet';
-      if (zoom.get() < MINIMUM_ZOOM) {
+      if (zoom.get() < MIN_ZOOM) {
         scheduleOnRN(zoomToFit);
       } else {
         scheduleOnRN(setCommittedZoom, zoom.get());

@@ -13,6 +13,7 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { results, instruction, note, steps } = answer;
+  const isSingle = results.length === 1;
 
   return (
     <>
@@ -24,12 +25,12 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
               accessible
               role="group"
               aria-label={`${name}: ${value}`}
-              style={styles.result}
+              style={!isSingle && styles.resultRow}
             >
               <AppText variant="label" color="resultSecondary">
                 {name}
               </AppText>
-              <AppText variant={results.length === 1 ? 'result' : 'value'} color="resultAccent">
+              <AppText variant={isSingle ? 'result' : 'value'} color="resultAccent">
                 {value}
               </AppText>
             </View>
@@ -63,8 +64,14 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  results: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  result: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.xs },
+  results: { gap: SPACING.sm },
+  resultRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

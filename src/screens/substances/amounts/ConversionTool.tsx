@@ -18,7 +18,7 @@ import { STATE_LABELS } from '../../../utils/format/physicalLabels';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { SelectField } from '../../components/SelectField';
-import { SPACING } from '../../theme';
+import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme';
 import { AnswerCards } from './AnswerCards';
 import { LiveAmountField } from './LiveAmountField';
 
@@ -122,9 +122,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    gap: SPACING.sm,
   },
-  select: { maxWidth: '100%', paddingVertical: SPACING.xs },
+  select: { minHeight: CONTROL_HEIGHT, borderRadius: RADII.card, borderWidth: 1.5 },
   density: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { CompositionDraft } from '../../../utils/chemistry/composition/readCompositionForm';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SPACING } from '../../theme';
 import { createRow } from './useCompositionDraft';
 
 const EXAMPLES: Record<string, CompositionDraft> = {
@@ -37,15 +36,11 @@ export function CompositionExamples({
   return (
     <>
       <SectionTitle title="Try an example" />
-      <View style={styles.chips}>
+      <ChipGroup>
         {Object.entries(EXAMPLES).map(([label, draft]) => (
           <Chip key={label} label={label} onPress={() => onChoose(draft)} />
         ))}
-      </View>
+      </ChipGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTemperatureUnit } from '../../../store/settingsSlice';
 import { ROOM_TEMPERATURE_C } from '../../../utils/catalog/getPhaseRanges';
@@ -10,11 +10,11 @@ import { MISSING_VALUE } from '../../../utils/format/formatNumber';
 import { formatTemperature } from '../../../utils/format/formatTemperature';
 import { STATE_LABELS } from '../../../utils/format/physicalLabels';
 import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { FormulaText } from '../../components/FormulaText';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { STATE_ICONS } from '../stateIcons';
 import { useCopyText } from './useCopyText';
 
@@ -41,23 +41,25 @@ function getCaption({ formula, substance, candidateCount }: IdentityCardProps): 
 }
 
 function StateBadge({ state }: { state: PhysicalState }): ReactElement {
-  const styles = useStyles();
   const temperature = formatTemperature(ROOM_TEMPERATURE_C, useAppSelector(selectTemperatureUnit));
   return (
     <View style={styles.badge}>
-      {state !== 'unknown' && <Icon name={STATE_ICONS[state]} color="resultAccent" size={16} />}
-      <AppText variant="label" color="resultAccent" style={styles.shrinking}>
-        {state === 'unknown'
-          ? `State at ${temperature}: ${MISSING_VALUE}`
-          : `${STATE_LABELS[state]} at ${temperature}`}
-      </AppText>
+      {state === 'unknown' ? (
+        <Badge text={`State at ${temperature}: ${MISSING_VALUE}`} tone="result" />
+      ) : (
+        <Badge
+          text={`${STATE_LABELS[state]} at ${temperature}`}
+          tone="result"
+          icon={STATE_ICONS[state]}
+        />
+      )}
     </View>
   );
 }
 
 export function IdentityCard(props: IdentityCardProps): ReactElement {
   const { formula, substance } = props;
-  const styles = useStyles();
+
   const copyText = useCopyText();
 
   return (
@@ -78,7 +80,7 @@ export function IdentityCard(props: IdentityCardProps): ReactElement {
             formula={formula.formula}
             variant={substance ? 'value' : 'result'}
             color="resultAccent"
-            style={styles.shrinking}
+            style={styles.formula}
           />
           <IconButton
             label="Copy formula"
@@ -97,7 +99,7 @@ export function IdentityCard(props: IdentityCardProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   card: { gap: 0 },
   formulaAndState: {
     flexDirection: 'row',
@@ -106,16 +108,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
   },
   formulaRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  shrinking: { flexShrink: 1, minWidth: 0 },
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    maxWidth: '100%',
-    marginVertical: SPACING.sm,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.resultControl,
-  },
-}));
+  badge: { maxWidth: '100%', marginVertical: SPACING.sm },
+  formula: { flexShrink: 1, minWidth: 0 },
+});
