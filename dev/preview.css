@@ -65,3 +65,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* A phone tints selected text with the app's accent color. */
+::selection {
+  background: rgb(14 133 119 / 30%);
+}

@@ -37,13 +37,14 @@ async function enlargeText(page: Page) {
   }, LARGE_TEXT_SCALE);
 }
 
-async function findSeriousViolations(page: Page) {
+async function findSeriousViolations(page: Page, ignoredRuleIds: string[]) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     'axe.run({ resultTypes: ["violations"] })',
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ id }) => !ignoredRuleIds.includes(id))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
 }
 
@@ -54,7 +55,7 @@ async function findSeriousViolations(page: Page) {
 export function captureState(
   stateName: string,
   reachState: (page: Page) => Promise<unknown>,
-  { isMain = false } = {},
+  { isMain = false, ignoredRuleIds = [] as string[] } = {},
 ) {
   for (const layoutName of isMain ? (Object.keys(LAYOUTS) as LayoutName[]) : PHONE_LAYOUTS) {
     test(`${stateName} @${layoutName}`, async ({ page }) => {
@@ -82,7 +83,7 @@ export function captureState(
           path: `${OUTPUT_DIRECTORY}/${stateName}.${layoutName}.${colorScheme}.png`,
         });
         if (layoutName === '390') {
-          expect.soft(await findSeriousViolations(page)).toEqual([]);
+          expect.soft(await findSeriousViolations(page, ignoredRuleIds)).toEqual([]);
         }
       }
     });

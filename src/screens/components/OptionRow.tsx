@@ -39,7 +39,7 @@ export function OptionRow({
           </AppText>
         )}
       </View>
-      {isSelected && <Icon name="check" color="accent" />}
+      {isSelected ? <Icon name="check-circle" color="accent" /> : <Icon name="circle-outline" />}
     </Touchable>
   );
 }

@@ -38,7 +38,7 @@ export function PropertyTile({ name, value, unit, note, onCopy }: PropertyTilePr
       </AppText>
       <AppText variant="value" color={isMissing ? 'textSecondary' : 'text'}>
         {value}
-        {hasUnit && <AppText color="textSecondary">{` ${unit}`}</AppText>}
+        {hasUnit && <AppText variant="caption" color="textSecondary">{` ${unit}`}</AppText>}
       </AppText>
       {note !== undefined && (
         <AppText variant="caption" color="textSecondary">

@@ -43,10 +43,15 @@ captureState('favorites-no-match', async page => {
   await fillField(page, 'Search favorites', 'thermite');
 });
 
-captureState('favorites-swiped', async page => {
-  await openFavoritesWith(page, STORED_FAVORITES);
-  await swipeEntry(page, 'Photosynthesis');
-});
+// axe compares the card's label with its text on screen, from which the swipe cuts the middle.
+captureState(
+  'favorites-swiped',
+  async page => {
+    await openFavoritesWith(page, STORED_FAVORITES);
+    await swipeEntry(page, 'Photosynthesis');
+  },
+  { ignoredRuleIds: ['label-content-name-mismatch'] },
+);
 
 captureState('favorites-menu', async page => {
   await openFavoritesWith(page, STORED_FAVORITES);

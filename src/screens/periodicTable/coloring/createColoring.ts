@@ -42,7 +42,7 @@ function colorByCategory({ elements, scheme }: ColoringOptions): Coloring {
     description: `${formatAtomicMass(element)} g/mol, ${CATEGORY_LABELS[element.category]}`,
   }));
   const entries = createLegendEntries(elements, item => item.category, CATEGORY_LABELS, colors);
-  return { cells, legend: { kind: 'discrete', title: 'Category', entries } };
+  return { cells, legend: { kind: 'discrete', title: 'Category', isTitleVisible: false, entries } };
 }
 
 function colorByState({ elements, scheme }: ColoringOptions): Coloring {
@@ -55,7 +55,10 @@ function colorByState({ elements, scheme }: ColoringOptions): Coloring {
     description: `${STATE_LABELS[element.stateAt25C]} at 25 °C`,
   }));
   const entries = createLegendEntries(elements, item => item.stateAt25C, STATE_LABELS, colors);
-  return { cells, legend: { kind: 'discrete', title: STATE_MODE_NAME, entries } };
+  return {
+    cells,
+    legend: { kind: 'discrete', title: STATE_MODE_NAME, isTitleVisible: true, entries },
+  };
 }
 
 function colorByProperty(property: ElementProperty, options: ColoringOptions): Coloring {

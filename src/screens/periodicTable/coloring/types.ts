@@ -27,6 +27,8 @@ export interface LegendEntry {
 export interface DiscreteLegend {
   kind: 'discrete';
   title: string;
+  /** False when the color mode control already shows the title. */
+  isTitleVisible: boolean;
   entries: LegendEntry[];
 }
 

@@ -9,6 +9,7 @@ import { typesetFormula } from '../../../utils/format/typesetFormula';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { SPACING } from '../../theme';
 import { FILTER_LABELS } from './FilterChips';
@@ -74,7 +75,7 @@ function Alternatives({ substances, query, onQueryChange }: NoResultsProps): Rea
       {suggestions.length > 0 && (
         <>
           <AppText color="textSecondary">Did you mean:</AppText>
-          <View style={styles.suggestions}>
+          <ChipGroup>
             {suggestions.map(suggestion => (
               <Chip
                 key={suggestion}
@@ -82,8 +83,8 @@ function Alternatives({ substances, query, onQueryChange }: NoResultsProps): Rea
                 title={typesetFormula(suggestion)}
                 onPress={() => onQueryChange(suggestion)}
               />
-            ))}
-          </View>
+            ))}{' '}
+          </ChipGroup>{' '}
         </>
       )}
       {formulas.length > 0 && <AppText color="textSecondary">Read as a formula:</AppText>}
@@ -97,5 +98,4 @@ function Alternatives({ substances, query, onQueryChange }: NoResultsProps): Rea
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   alternatives: { gap: SPACING.md, paddingTop: SPACING.md },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

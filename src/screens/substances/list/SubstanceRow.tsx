@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSigFigs } from '../../../store/settingsSlice';
 import { findMatchedAlias, splitAtMatches } from '../../../utils/catalog/search/explainMatch';
@@ -9,17 +9,11 @@ import { formatSignificant } from '../../../utils/format/formatNumber';
 import { STATE_LABELS } from '../../../utils/format/physicalLabels';
 import { typesetFormula } from '../../../utils/format/typesetFormula';
 import { AppText } from '../../components/AppText';
+import { CardListItem } from '../../components/CardListItem';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { SubstanceReference } from '../../routes';
-import {
-  createThemedStyles,
-  RADII,
-  SPACING,
-  STATE_COLORS,
-  useScheme,
-  type TextVariant,
-} from '../../theme';
+import { RADII, SPACING, STATE_COLORS, useScheme, type TextVariant } from '../../theme';
 import { STATE_ICONS } from '../stateIcons';
 
 /** Below this width, measured in text size, the unit goes under the molar mass. */
@@ -53,7 +47,6 @@ export const SubstanceRow = memo(function SubstanceRow({
   isLast,
   onOpen,
 }: SubstanceRowProps): ReactElement {
-  const styles = useStyles();
   const stateColors = STATE_COLORS[useScheme()];
   const { width, fontScale } = useWindowDimensions();
   const { formula, stateAt25C } = substance;
@@ -62,8 +55,7 @@ export const SubstanceRow = memo(function SubstanceRow({
   const alias = findMatchedAlias(substance, query);
 
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <View style={styles.divider} />}
+    <CardListItem isFirst={isFirst} isLast={isLast}>
       <Touchable
         label={[name, formula, alias, `${molarMass} g/mol`].filter(Boolean).join(', ')}
         accessibilityHint={stateAt25C === 'unknown' ? undefined : STATE_LABELS[stateAt25C]}
@@ -91,28 +83,11 @@ export const SubstanceRow = memo(function SubstanceRow({
           </AppText>
         </View>
       </Touchable>
-    </View>
+    </CardListItem>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  cell: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
-  divider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.border },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   stateBadge: {
     width: 38,
@@ -124,4 +99,4 @@ const useStyles = createThemedStyles(colors => ({
   texts: { flex: 1 },
   inlineMass: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   stackedMass: { alignItems: 'flex-end' },
-}));
+});
