@@ -19,7 +19,11 @@ export async function enterOptions(page: Page, formula: string, options: Record<
   for (const [name, text] of Object.entries(options)) {
     await fillField(page, name, text);
   }
-  await pressButton(page, 'Done');
+  // In landscape the sheet has no Done button.
+  await page
+    .getByRole('button', { name: /^(Done|Close)$/ })
+    .last()
+    .click();
 }
 
 export async function toggleLimitingMode(page: Page) {

@@ -8,17 +8,14 @@ import { BottomSheet } from '../components/BottomSheet';
 import { Card } from '../components/Card';
 import { EquationText } from '../components/EquationText';
 import { Icon } from '../components/Icon';
-import { StepList } from '../components/StepList';
+import { StepsCard } from '../components/StepsCard';
 import { Touchable } from '../components/Touchable';
-import { SPACING } from '../theme';
 
 /** A component of its own, so that the steps are computed only once the sheet opens. */
 function SheetContent({ equation }: { equation: BalancedEquation }): ReactElement {
   return (
     <>
-      <Card style={styles.steps}>
-        <StepList steps={formatBalancingSteps(equation, getBalancingSteps(equation))} />
-      </Card>
+      <StepsCard steps={formatBalancingSteps(equation, getBalancingSteps(equation))} />{' '}
       <Card variant="result">
         <EquationText species={equation.species} variant="value" surface="result" />
       </Card>
@@ -50,5 +47,4 @@ const styles = StyleSheet.create({
   // Centers the icon under the element badges, and aligns the title with their names.
   button: { flexDirection: 'row', alignItems: 'center', gap: 15, minHeight: 48, paddingLeft: 5 },
   title: { flex: 1 },
-  steps: { paddingVertical: SPACING.lg },
 });

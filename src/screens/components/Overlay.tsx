@@ -4,8 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, TOUCH_TARGET_SIZE, useColors, useIsCompactHeight } from '../theme';
+import { SPACING, useColors, useIsCompactHeight } from '../theme';
 
+/** The tallest sheet ends just below the screen's title. */
+const TOP_MARGIN = 54;
 const ANIMATION_DURATION_MS = 200;
 /** A backdrop that fades out for longer than this flickers as the modal unmounts. */
 const MIN_DURATION_MS = 1;
@@ -35,7 +37,7 @@ export function Overlay({
   const colors = useColors();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const topMargin = useIsCompactHeight() ? SPACING.md : TOUCH_TARGET_SIZE;
+  const topMargin = useIsCompactHeight() ? SPACING.md : TOP_MARGIN;
   const durationMs = useReducedMotion() ? MIN_DURATION_MS : ANIMATION_DURATION_MS;
   // Most overlays on a screen are never opened, so none mounts before it is.
   const [hasOpened, setHasOpened] = useState(isVisible);

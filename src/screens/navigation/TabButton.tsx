@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -21,6 +22,10 @@ const TAB_ICONS: Record<TabName, IconName> = {
   Favorites: 'star-outline',
 };
 
+const MAX_LABEL_SCALE = 1.15;
+/** In a narrower window the labels would touch. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface TabButtonProps {
   tabName: TabName;
   routeKey: string;
@@ -36,6 +41,7 @@ export const TabButton = memo(function TabButton({
 }: TabButtonProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const color = isSelected ? 'accent' : 'textSecondary';
 
   function selectTab(): void {
@@ -68,7 +74,8 @@ export const TabButton = memo(function TabButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={isNarrow && styles.narrowLabel}
       >
         {TAB_TITLES[tabName]}
       </AppText>
@@ -84,8 +91,10 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 2,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 2,
     paddingVertical: 6,
   },
+  narrowLabel: { fontSize: 10 },
   compactTab: { flexDirection: 'row', gap: SPACING.xs },
   indicator: {
     width: 50,

@@ -8,8 +8,9 @@ import { listSolutionSteps } from '../../utils/format/stoichiometry/steps/listSo
 import { AppText } from '../components/AppText';
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { EquationText } from '../components/EquationText';
-import { StepList } from '../components/StepList';
+import { StepsCard } from '../components/StepsCard';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme';
 
@@ -52,8 +53,14 @@ function SolutionSteps({ solution }: { solution: Solution }): ReactElement {
   const sigFigs = useAppSelector(selectSigFigs);
   return (
     <>
-      <EquationText species={solution.rows.map(row => row.species)} variant="heading" />
-      <StepList steps={listSolutionSteps(solution, sigFigs)} />
+      <Card variant="result">
+        <EquationText
+          species={solution.rows.map(row => row.species)}
+          variant="heading"
+          surface="result"
+        />
+      </Card>
+      <StepsCard steps={listSolutionSteps(solution, sigFigs)} />
       <AppText variant="caption" color="textSecondary">
         Each line shows rounded figures, but the calculation carries every digit.
       </AppText>

@@ -32,12 +32,14 @@ export function CalculatorSettings(): ReactElement {
   return (
     <>
       <View style={styles.row}>
-        <SelectField
-          label="Gas conditions"
-          options={CONDITIONS_OPTIONS}
-          value={conditionsChoice}
-          onChange={choice => dispatch(conditionsChosen(choice))}
-        />
+        <View style={styles.conditions}>
+          <SelectField
+            label="Gas conditions"
+            options={CONDITIONS_OPTIONS}
+            value={conditionsChoice}
+            onChange={choice => dispatch(conditionsChosen(choice))}
+          />
+        </View>{' '}
         <LabeledSwitch
           label="Limiting reagent"
           isOn={isLimitingMode}
@@ -54,7 +56,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
+  // Takes the spare width, so that the switch stretches only on a line of its own.
+  conditions: { flexGrow: 1000, alignItems: 'flex-start', maxWidth: '100%' },
 });

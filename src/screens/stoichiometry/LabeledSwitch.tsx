@@ -21,7 +21,9 @@ export function LabeledSwitch({ label, isOn, onChange }: LabeledSwitchProps): Re
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <AppText variant="bodyMedium">{label}</AppText>
+      <AppText variant="bodyMedium" style={styles.label}>
+        {label}
+      </AppText>
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <View style={[styles.thumb, isOn && styles.activeThumb]} />
       </View>
@@ -31,11 +33,15 @@ export function LabeledSwitch({ label, isOn, onChange }: LabeledSwitchProps): Re
 
 const useStyles = createThemedStyles(colors => ({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: '100%',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
   },
+  label: { flexShrink: 1 },
   track: {
     width: 46,
     height: 28,

@@ -92,7 +92,7 @@ function Answer({ answer: { name, value, warning } }: { answer: RowAnswer }): Re
 }
 
 const useStyles = createThemedStyles(colors => ({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   moles: { minWidth: '38%' },
   volume: { marginLeft: 'auto' },
   notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },

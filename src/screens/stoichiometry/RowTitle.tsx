@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    // At 320 pt the field then goes below even the shortest title, so all rows look alike.
+    minWidth: 96,
     maxWidth: '100%',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,

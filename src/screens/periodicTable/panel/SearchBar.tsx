@@ -7,8 +7,6 @@ import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme';
 import { isLandscape } from '../tableLayout';
 
 const MAX_QUERY_LENGTH = 40;
-/** The largest scale at which the placeholder fits at 320 pt. */
-const MAX_TEXT_SCALE = 1.3;
 
 interface SearchBarProps {
   /** Null while the user is not searching. */
@@ -39,7 +37,7 @@ export function SearchBar({
         placeholder={isInSidePanel ? 'Search' : 'Find an element'}
         value={query ?? ''}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+
         trailing={null}
         onFocus={() => onQueryChange(query ?? '')}
         onChangeText={onQueryChange}

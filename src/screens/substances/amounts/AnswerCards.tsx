@@ -6,8 +6,8 @@ import { formatAnswerText, type ToolAnswer } from '../../../utils/format/amounts
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { StepsCard } from '../../components/StepsCard';
 import { createThemedStyles, SPACING } from '../../theme';
-import { StepsCard } from './StepsCard';
 
 export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
   const styles = useStyles();
@@ -58,7 +58,7 @@ export function AnswerCards({ answer }: { answer: ToolAnswer }): ReactElement {
           />
         </View>
       </Card>
-      <StepsCard steps={steps} />
+      <StepsCard title="Steps" steps={steps} />
     </>
   );
 }

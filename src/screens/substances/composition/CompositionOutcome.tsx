@@ -9,8 +9,8 @@ import {
   listCompositionSteps,
 } from '../../../utils/format/formatComposition';
 import { Notice } from '../../components/Notice';
+import { StepsCard } from '../../components/StepsCard';
 import { PendingNotice } from '../amounts/PendingNotice';
-import { StepsCard } from '../amounts/StepsCard';
 import { CatalogMatches } from './CatalogMatches';
 import { FormulaCard } from './FormulaCard';
 
@@ -56,7 +56,7 @@ export function CompositionOutcome({
       {formula && (
         <CatalogMatches key={formula.formula} formula={formula} isMolecular={molarMass !== null} />
       )}
-      <StepsCard steps={listCompositionSteps(composition, bestFit, sigFigs)} />
+      <StepsCard title="Steps" steps={listCompositionSteps(composition, bestFit, sigFigs)} />
     </>
   );
 }
