@@ -186,8 +186,8 @@ describe('the element sheet', () => {
   test.each([
     ['Bromine', 'State at 25 °C: Liquid'],
     ['Mercury', 'State at 25 °C: Liquid'],
-    ['Neon', 'Density: 0.8248 g/L (ideal gas, 25 °C)'],
-    ['Argon', 'Density: 1.633 g/L (ideal gas, 25 °C)'],
+    ['Neon', 'Density: 0.8248 g/L (ideal gas, 25 °C, 1 atm)'],
+    ['Argon', 'Density: 1.633 g/L (ideal gas, 25 °C, 1 atm)'],
     ['Oganesson', 'Atomic mass: [294] g/mol'],
     ['Neon', 'Electronegativity: —'],
     ['Carbon', 'Boiling point: 3825 °C (sublimes)'],

@@ -15,7 +15,7 @@ import { Touchable } from '../components/Touchable';
 function SheetContent({ equation }: { equation: BalancedEquation }): ReactElement {
   return (
     <>
-      <StepsCard steps={formatBalancingSteps(equation, getBalancingSteps(equation))} />{' '}
+      <StepsCard steps={formatBalancingSteps(equation, getBalancingSteps(equation))} />
       <Card variant="result">
         <EquationText species={equation.species} variant="value" surface="result" />
       </Card>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isomerChosen } from '../../store/isomerChoicesSlice';
 import { selectTemperatureUnit } from '../../store/settingsSlice';
@@ -10,6 +10,7 @@ import type { Substance } from '../../utils/catalog/types';
 import { formatTemperature, type TemperatureUnit } from '../../utils/format/formatTemperature';
 import { STATE_LABELS } from '../../utils/format/physicalLabels';
 import { typesetFormula } from '../../utils/format/typesetFormula';
+import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -80,7 +81,7 @@ function IsomerOptions({
       {matches.length === 0 ? (
         <AppText color="textSecondary">None has that name. Try fewer letters.</AppText>
       ) : (
-        <View role="radiogroup" aria-label="Substances with this formula">
+        <View role="radiogroup" aria-label="Substances with this formula" style={styles.options}>
           {matches.slice(0, visibleCount).map(candidate => (
             <OptionRow
               key={candidate.id}
@@ -105,3 +106,5 @@ function IsomerOptions({
     </>
   );
 }
+
+const styles = StyleSheet.create({ options: { marginHorizontal: -SPACING.md } });

@@ -39,7 +39,7 @@ export function StepsCard({ title, steps }: StepsCardProps): ReactElement {
               ))}
             </View>
           </View>
-        ))}{' '}
+        ))}
       </View>
     </Card>
   );

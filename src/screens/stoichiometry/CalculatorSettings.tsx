@@ -39,7 +39,7 @@ export function CalculatorSettings(): ReactElement {
             value={conditionsChoice}
             onChange={choice => dispatch(conditionsChosen(choice))}
           />
-        </View>{' '}
+        </View>
         <LabeledSwitch
           label="Limiting reagent"
           isOn={isLimitingMode}

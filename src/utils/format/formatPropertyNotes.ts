@@ -29,7 +29,7 @@ export function formatPropertyNotes(
   properties: PhysicalProperties,
   unit: TemperatureUnit,
 ): PropertyNotes {
-  const gasNote = `ideal gas, ${formatTemperature(ROOM_TEMPERATURE_C, unit)}`;
+  const gasNote = `ideal gas, ${formatTemperature(ROOM_TEMPERATURE_C, unit)}, 1\u00a0atm`;
   return {
     meltingPoint: getMeltingNote(properties),
     boilingPoint: getBoilingNote(properties),

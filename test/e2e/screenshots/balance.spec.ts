@@ -10,6 +10,7 @@ const INPUT_TEXTS = {
   'wrong-coefficients': '2Fe + 3O2 -> 2Fe2O3',
   'as-written': 'C7H6O3 + C4H6O3 -> C9H8O4 + C2H4O2',
   'doubtful-case': 'CUCO3 -> CUO + CO2',
+  'error-empty': '',
   'error-unknown-element': 'Na + Xq2 -> NaXq',
   'error-parenthesis': 'Ca(OH2 + HCl -> CaCl2 + H2O',
   'error-missing-arrow': 'H2 + O2 gives H2O',

@@ -16,6 +16,12 @@ async function openAbout(page: Page) {
 
 captureState('settings', openSettings, { isMain: true });
 
+captureState('settings-newer-format', async page => {
+  await openFavoritesWith(page, { settings: '{"version":2}' });
+  await pressButton(page, 'Settings');
+  await page.getByRole('alert').waitFor();
+});
+
 captureState('settings-gas-conditions', async page => {
   await openSettings(page);
   await page.getByRole('combobox', { name: 'Default gas conditions' }).click();

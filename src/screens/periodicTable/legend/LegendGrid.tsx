@@ -10,6 +10,7 @@ import { Swatch } from './Swatch';
 /** Lets the six rows of categories fit under the table on most phones. */
 const ENTRY_HEIGHT = 39;
 const HIT_SLOP = (TOUCH_TARGET_SIZE - ENTRY_HEIGHT) / 2;
+const BORDER_WIDTH = 1.5;
 /** With less room than this for each of two columns, there is one. */
 const MIN_COLUMN_WIDTH = 132;
 /** The largest scale at which one column fits at 320 pt. */
@@ -87,9 +88,11 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: ENTRY_HEIGHT,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.sm - BORDER_WIDTH,
     borderRadius: RADII.control,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
   },
-  highlightedSlot: { backgroundColor: colors.accentSurface },
+  highlightedSlot: { borderColor: colors.accent },
   label: { flex: 1 },
 }));

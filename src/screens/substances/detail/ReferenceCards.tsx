@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
   },
   texts: {
     flex: 1,

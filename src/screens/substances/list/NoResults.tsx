@@ -83,8 +83,8 @@ function Alternatives({ substances, query, onQueryChange }: NoResultsProps): Rea
                 title={typesetFormula(suggestion)}
                 onPress={() => onQueryChange(suggestion)}
               />
-            ))}{' '}
-          </ChipGroup>{' '}
+            ))}
+          </ChipGroup>
         </>
       )}
       {formulas.length > 0 && <AppText color="textSecondary">Read as a formula:</AppText>}
