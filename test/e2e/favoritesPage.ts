@@ -3,7 +3,6 @@ import { openApp, openTab } from './previewTest';
 import { dragFingers } from './touchInput';
 
 const SWIPE_DISTANCE = 170;
-const LONG_PRESS_DURATION_MS = 700;
 
 /** Replaces the preview's storage and restarts the app on the Favorites tab. */
 export async function openFavoritesWith(page: Page, storedValues: Record<string, string>) {
@@ -23,14 +22,22 @@ export function getEntry(page: Page, label: string) {
   return getEntries(page).filter({ has: page.getByText(label, { exact: true }) });
 }
 
-export async function swipeEntry(page: Page, label: string) {
+export async function swipeEntry(
+  page: Page,
+  label: string,
+  options?: { onTouchStart: () => Promise<void> },
+) {
   const entry = getEntry(page, label);
   await entry.scrollIntoViewIfNeeded();
   const box = (await entry.boundingBox())!;
   const start = { x: box.x + box.width - 10, y: box.y + box.height / 2 };
-  await dragFingers(page, [{ start, end: { ...start, x: start.x - SWIPE_DISTANCE } }]);
+  await dragFingers(page, [{ start, end: { ...start, x: start.x - SWIPE_DISTANCE } }], options);
 }
 
+/** Holds until the menu opens, since a busy page starts the press's timer late. */
 export async function longPressEntry(page: Page, label: string) {
-  await getEntry(page, label).click({ delay: LONG_PRESS_DURATION_MS });
+  await getEntry(page, label).hover();
+  await page.mouse.down();
+  await page.getByRole('button', { name: 'Open in Balance' }).waitFor();
+  await page.mouse.up();
 }

@@ -6,7 +6,11 @@ const STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 
 /** Moves one finger per path from start to end, as real touch events. Two paths make a pinch. */
-export async function dragFingers(page: Page, paths: { start: Point; end: Point }[]) {
+export async function dragFingers(
+  page: Page,
+  paths: { start: Point; end: Point }[],
+  { onTouchStart = async () => {} } = {},
+) {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (progress: number) =>
     paths.map(({ start, end }, id) => ({
@@ -19,6 +23,7 @@ export async function dragFingers(page: Page, paths: { start: Point; end: Point 
     type: 'touchStart',
     touchPoints: getTouchPoints(0),
   });
+  await onTouchStart();
   for (let step = 1; step <= STEP_COUNT; step += 1) {
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchMove',

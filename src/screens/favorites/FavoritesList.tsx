@@ -34,6 +34,12 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
     [favorites, deferredQuery],
   );
 
+  // While the JavaScript thread is busy, the start of a swipe can also time out as a long press.
+  const startSwipe = useCallback((id: string) => {
+    setMenuFavorite(null);
+    setSwipedId(id);
+  }, []);
+
   const endSwipe = useCallback(
     (id: string) => setSwipedId(currentId => (currentId === id ? null : currentId)),
     [],
@@ -73,7 +79,7 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
           <FavoriteRow
             favorite={item}
             isSwiped={item.id === swipedId}
-            onSwipeStart={setSwipedId}
+            onSwipeStart={startSwipe}
             onSwipeEnd={endSwipe}
             onLongPress={setMenuFavorite}
             onAction={runAction}

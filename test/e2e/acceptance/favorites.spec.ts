@@ -90,6 +90,15 @@ test('swiping a second entry closes the first', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(1);
 });
 
+test('a swipe that began as a long press leaves no menu open', async ({ page }) => {
+  await openList(page, 1);
+  const menu = page.getByRole('dialog');
+
+  await swipeEntry(page, 'Reaction 1', { onTouchStart: () => menu.waitFor() });
+
+  await expect(menu).toBeHidden();
+});
+
 test('tapping a swiped entry closes it without opening it', async ({ page }) => {
   await openList(page, 1);
   await swipeEntry(page, 'Reaction 1');

@@ -29,7 +29,14 @@ captureState('balance-typing', page => fillField(page, 'Equation', 'fe3+ + 3OH- 
   isMain: true,
 });
 
-captureState('balance-result', page => submitEquation(page, RESULT_TEXT), { isMain: true });
+captureState(
+  'balance-result',
+  async page => {
+    await submitEquation(page, RESULT_TEXT);
+    await page.getByRole('heading', { name: 'Atom check' }).waitFor();
+  },
+  { isMain: true },
+);
 
 for (const [stateName, inputText] of Object.entries(INPUT_TEXTS)) {
   captureState(`balance-${stateName}`, page => submitEquation(page, inputText));
