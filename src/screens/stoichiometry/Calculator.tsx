@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { calculateAmounts } from '../../store/stoichiometryThunks';
@@ -13,7 +13,11 @@ import { HeatCard } from './HeatCard';
 import { SpeciesRow } from './SpeciesRow';
 import { TableActions } from './TableActions';
 
-export function Calculator({ equation }: { equation: BalancedEquation }): ReactElement {
+export const Calculator = memo(function Calculator({
+  equation,
+}: {
+  equation: BalancedEquation;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactHeight();
   const scrollRef = useRef<ScrollView>(null);
@@ -55,4 +59,4 @@ export function Calculator({ equation }: { equation: BalancedEquation }): ReactE
       <TableActions />
     </Screen>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { selectCurrentEquation } from '../../store/equationSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -11,10 +12,11 @@ import { Calculator } from './Calculator';
 export function StoichiometryScreen(): ReactElement {
   const equation = useAppSelector(selectCurrentEquation);
   const openTab = useOpenTab();
+  const isFocused = useIsFocused();
   // A new equation comes from another tab, whose tap must not wait for this one's rows.
   const isPending = useDeferredValue(equation) !== equation;
 
-  if (isPending) {
+  if (isPending && !isFocused) {
     return <Screen title="Stoichiometry" />;
   }
   if (equation) {
