@@ -60,7 +60,16 @@ export function Overlay({
       animationOut={alignment === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
-      customBackdrop={<View style={[styles.layer, { backgroundColor: colors.backdrop }]} />}
+      // The Dismiss button slides in with the content; until it arrives, this takes the tap.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+        />
+      }
       backdropOpacity={1}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={MIN_DURATION_MS}

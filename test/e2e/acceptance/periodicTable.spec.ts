@@ -203,7 +203,9 @@ test('the sheet closes on a swipe down', async ({ page }) => {
 
 test('the sheet closes on a tap on the backdrop', async ({ page }) => {
   await tapCell(page, 'Fluorine');
-  await page.getByRole('button', { name: 'Dismiss' }).tap({ position: { x: 195, y: 4 } });
+  await page.getByRole('button', { name: 'Dismiss' }).waitFor();
+  // A point on the screen, which is backdrop even while the sheet is sliding in.
+  await page.touchscreen.tap(195, 4);
 
   await expect(getSheet(page, 'Fluorine')).toBeHidden();
 });
