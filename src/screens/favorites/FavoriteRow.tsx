@@ -11,8 +11,8 @@ interface FavoriteRowProps {
   favorite: Favorite;
   /** Whether this is the one row that may be open. */
   isSwiped: boolean;
-  onSwipeStart: (id: string) => void;
-  onSwipeEnd: (id: string) => void;
+  onSwipeStart: (favorite: Favorite) => void;
+  onSwipeEnd: (favorite: Favorite) => void;
   onLongPress: (favorite: Favorite) => void;
   onAction: FavoriteActionHandler;
 }
@@ -53,13 +53,13 @@ export const FavoriteRow = memo(function FavoriteRow({
         overshootRight={false}
         rightThreshold={SPACING.xxl}
         childrenContainerStyle={styles.margins}
-        onSwipeableOpenStartDrag={() => onSwipeStart(favorite.id)}
+        onSwipeableOpenStartDrag={() => onSwipeStart(favorite)}
         onSwipeableWillOpen={() => {
           isOpenRef.current = true;
         }}
         onSwipeableClose={() => {
           isOpenRef.current = false;
-          onSwipeEnd(favorite.id);
+          onSwipeEnd(favorite);
         }}
         renderRightActions={progress => (
           <SwipeActions

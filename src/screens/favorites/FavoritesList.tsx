@@ -21,36 +21,51 @@ const MIN_SEARCHABLE_COUNT = 8;
 /** FlashList would otherwise scroll to hide an entry that is added or restored at the top. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** At most one entry at a time is swiped open, shows its menu or is being renamed. */
+interface ActiveEntry {
+  mode: 'swipe' | 'menu' | 'rename';
+  favorite: Favorite;
+}
+
+function isSwiped(activeEntry: ActiveEntry | null, favorite: Favorite): boolean {
+  return activeEntry?.mode === 'swipe' && activeEntry.favorite.id === favorite.id;
+}
+
 export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactElement {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const [query, setQuery] = useState('');
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  const [menuFavorite, setMenuFavorite] = useState<Favorite | null>(null);
-  const [renamedFavorite, setRenamedFavorite] = useState<Favorite | null>(null);
+  const [activeEntry, setActiveEntry] = useState<ActiveEntry | null>(null);
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
     () => searchFavorites(favorites, deferredQuery),
     [favorites, deferredQuery],
   );
 
-  // While the JavaScript thread is busy, the start of a swipe can also time out as a long press.
-  const startSwipe = useCallback((id: string) => {
-    setMenuFavorite(null);
-    setSwipedId(id);
-  }, []);
+  const startSwipe = useCallback(
+    (favorite: Favorite) => setActiveEntry({ mode: 'swipe', favorite }),
+    [],
+  );
 
   const endSwipe = useCallback(
-    (id: string) => setSwipedId(currentId => (currentId === id ? null : currentId)),
+    (favorite: Favorite) => setActiveEntry(entry => (isSwiped(entry, favorite) ? null : entry)),
+    [],
+  );
+
+  // While the JavaScript thread is busy, a swipe can also time out as a long press. The two events
+  // arrive in either order, and the swipe takes precedence.
+  const openMenu = useCallback(
+    (favorite: Favorite) =>
+      setActiveEntry(entry => (isSwiped(entry, favorite) ? entry : { mode: 'menu', favorite })),
     [],
   );
 
   const runAction = useCallback<FavoriteActionHandler>(
     (action, favorite) => {
       Keyboard.dismiss();
-      setSwipedId(null);
+      setActiveEntry(null);
       if (action === 'rename') {
-        setRenamedFavorite(favorite);
+        setActiveEntry({ mode: 'rename', favorite });
       } else if (action === 'delete') {
         dispatch(deleteFavorite(favorite));
       } else {
@@ -78,34 +93,34 @@ export function FavoritesList({ favorites }: { favorites: Favorite[] }): ReactEl
         renderItem={({ item }) => (
           <FavoriteRow
             favorite={item}
-            isSwiped={item.id === swipedId}
+            isSwiped={isSwiped(activeEntry, item)}
             onSwipeStart={startSwipe}
             onSwipeEnd={endSwipe}
-            onLongPress={setMenuFavorite}
+            onLongPress={openMenu}
             onAction={runAction}
           />
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScrollBeginDrag={() => setSwipedId(null)}
+        onScrollBeginDrag={() => setActiveEntry(null)}
         ListHeaderComponent={StorageNotice}
         ListEmptyComponent={NoMatches}
         ListFooterComponent={matches.length > 0 ? GestureHint : null}
       />
-      {menuFavorite && (
+      {activeEntry?.mode === 'menu' && (
         <FavoriteMenu
-          favorite={menuFavorite}
+          favorite={activeEntry.favorite}
           onHidden={action => {
-            setMenuFavorite(null);
+            setActiveEntry(null);
             if (action) {
-              runAction(action, menuFavorite);
+              runAction(action, activeEntry.favorite);
             }
           }}
         />
       )}
-      {renamedFavorite && (
-        <RenameDialog favorite={renamedFavorite} onHidden={() => setRenamedFavorite(null)} />
+      {activeEntry?.mode === 'rename' && (
+        <RenameDialog favorite={activeEntry.favorite} onHidden={() => setActiveEntry(null)} />
       )}
     </>
   );

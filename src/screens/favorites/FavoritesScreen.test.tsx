@@ -43,6 +43,20 @@ test('a long press offers Delete', async () => {
   expect(getListedLabels()).toEqual(['Reaction 1']);
 });
 
+test.each([
+  ['swipeableOpenStartDrag', 'longPress'],
+  ['longPress', 'swipeableOpenStartDrag'],
+])('a touch that reports %s and then %s opens no menu', async (firstEvent, secondEvent) => {
+  await renderFavorites(createStorageWithFavorites(1));
+  const entry = getEntry('Reaction 1');
+
+  fireEvent(entry, firstEvent);
+  fireEvent(entry, secondEvent);
+  await advanceTime(OVERLAY_DURATION_MS);
+
+  expect(screen.queryByRole('button', { name: 'Open in Balance' })).toBeNull();
+});
+
 test('the undo is still offered just before 5 seconds', async () => {
   await renderFavorites(createStorageWithFavorites(1));
 
