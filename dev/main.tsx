@@ -8,10 +8,11 @@ import { createBrowserServices } from './createBrowserServices';
 BackHandler.addEventListener = () => ({ remove: () => {} });
 
 // react-native-web always reports a fontScale of 1. The browser's font size stands in for it.
+// The result keeps its identity, or each useWindowDimensions would render again after mounting.
 const DEFAULT_FONT_SIZE = 16;
 const fontScale = parseFloat(getComputedStyle(document.body).fontSize) / DEFAULT_FONT_SIZE;
 const getDimensions = Dimensions.get;
-Dimensions.get = dimension => ({ ...getDimensions(dimension), fontScale });
+Dimensions.get = dimension => Object.assign(getDimensions(dimension), { fontScale });
 
 // Chromium treats a fast drag as a fling even where touch-action is none, and drops the next tap.
 document.addEventListener(

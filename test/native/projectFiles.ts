@@ -6,7 +6,7 @@ import plist from 'plist';
 export const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 export const GRADLE_BUILD_PATH = 'android/app/build.gradle';
 export const INFO_PLIST_PATH = 'ios/Molwright/Info.plist';
-export const XCODE_PROJECT_PATH = 'ios/Molwright.xcodeproj/project.pbxproj';
+const XCODE_PROJECT_PATH = 'ios/Molwright.xcodeproj/project.pbxproj';
 
 const xmlParser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
 

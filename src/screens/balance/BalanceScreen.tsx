@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { selectBalanceResult } from '../../store/equationSelectors';
 import { selectDraftText, selectSubmittedText } from '../../store/equationSlice';
@@ -39,10 +39,12 @@ export function BalanceScreen(): ReactElement {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [submittedText]);
 
-  function balanceDraft(): void {
+  const startEditing = useCallback(() => setIsEditing(true), []);
+
+  const balanceDraft = useCallback(() => {
     stopEditing();
     dispatch(submitDraft());
-  }
+  }, [dispatch, stopEditing]);
 
   const balanceText = useCallback(
     (inputText: string) => {
@@ -52,10 +54,12 @@ export function BalanceScreen(): ReactElement {
     [dispatch, stopEditing],
   );
 
+  const helpButton = useMemo(() => <NotationHelp onOpen={stopEditing} />, [stopEditing]);
+
   return (
     <Screen
       title="Balance"
-      headerActions={<NotationHelp onOpen={stopEditing} />}
+      headerActions={helpButton}
       scrollRef={scrollRef}
       footer={
         isEditing && (
@@ -69,7 +73,7 @@ export function BalanceScreen(): ReactElement {
       <EquationField
         ref={fieldRef}
         isInvalid={result?.ok === false}
-        onFocus={() => setIsEditing(true)}
+        onFocus={startEditing}
         onSubmit={balanceDraft}
       />
       {!result && <EquationPreview />}

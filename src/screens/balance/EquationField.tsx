@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { draftChanged, selectDraftText } from '../../store/equationSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -22,7 +22,7 @@ interface EquationFieldProps {
   ref: Ref<EquationFieldHandle>;
 }
 
-export function EquationField({
+export const EquationField = memo(function EquationField({
   isInvalid,
   onFocus,
   onSubmit,
@@ -85,7 +85,7 @@ export function EquationField({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectDraftText } from '../../store/equationSlice';
 import { useAppSelector, useCatalog } from '../../store/hooks';
@@ -10,9 +10,15 @@ import { TypesetEquation } from './TypesetEquation';
 /** Shows how the field is read while the user types. Its height is reserved, so nothing jumps. */
 export function EquationPreview(): ReactElement {
   // A keystroke reaches the field first, even when reading it has to load the substances.
-  const draftText = useDeferredValue(useAppSelector(selectDraftText));
+  return <DraftReading draftText={useDeferredValue(useAppSelector(selectDraftText))} />;
+}
+
+const DraftReading = memo(function DraftReading({
+  draftText,
+}: {
+  draftText: string;
+}): ReactElement {
   const catalog = useCatalog();
-  const terms = useMemo(() => previewEquation(draftText, catalog), [draftText, catalog]);
 
   return (
     <View style={styles.preview}>
@@ -21,11 +27,11 @@ export function EquationPreview(): ReactElement {
           Formulas or names; {'->'} or = is the arrow.
         </AppText>
       ) : (
-        <TypesetEquation terms={terms} variant="field" />
+        <TypesetEquation terms={previewEquation(draftText, catalog)} variant="field" />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   preview: { justifyContent: 'center', minHeight: 24, paddingHorizontal: SPACING.lg },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, useColors, type ColorName, type TextVariant } from '../theme';
+import { createThemedStyles, TYPOGRAPHY, type ColorName, type TextVariant } from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,14 +16,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
-      style={[variantStyles[variant], isTabular && styles.tabular, { color: colors[color] }, style]}
+      style={[variantStyles[variant], isTabular && styles.tabular, colorStyles[color], style]}
       {...textProps}
     />
   );
 }
 
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

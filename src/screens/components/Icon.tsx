@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useColors, type ColorName } from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,7 +13,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'textSecondary', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'textSecondary',
+  size = 22,
+}: IconProps): ReactElement {
   const colors = useColors();
   return <MaterialDesignIcons aria-hidden name={name} color={colors[color]} size={size} />;
-}
+});

@@ -1,7 +1,7 @@
 import { SPACING } from '../theme';
 
 export const COLUMN_COUNT = 18;
-export const PERIOD_COUNT = 7;
+const PERIOD_COUNT = 7;
 /** The gap above the lanthanides, in rows. */
 export const F_BLOCK_GAP = 0.4;
 /** The table's height in rows. */

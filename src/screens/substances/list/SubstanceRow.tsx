@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSigFigs } from '../../../store/settingsSlice';
 import { findMatchedAlias, splitAtMatches } from '../../../utils/catalog/search/explainMatch';
-import type { Substance } from '../../../utils/catalog/types';
+import type { PhysicalState, Substance } from '../../../utils/catalog/types';
 import { addBreakOpportunities } from '../../../utils/format/addBreakOpportunities';
 import { formatSignificant } from '../../../utils/format/formatNumber';
 import { STATE_LABELS } from '../../../utils/format/physicalLabels';
@@ -13,7 +13,14 @@ import { CardListItem } from '../../components/CardListItem';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { SubstanceReference } from '../../routes';
-import { RADII, SPACING, STATE_COLORS, useScheme, type TextVariant } from '../../theme';
+import {
+  NO_BREAK_SPACE,
+  RADII,
+  SPACING,
+  STATE_COLORS,
+  useScheme,
+  type TextVariant,
+} from '../../theme';
 import { STATE_ICONS } from '../stateIcons';
 
 /** Below this width, measured in text size, the unit goes under the molar mass. */
@@ -40,6 +47,25 @@ function highlightMatches(text: string, query: string, variant: TextVariant): Re
   );
 }
 
+// A keystroke gives every row another substance. These two parts then seldom render again.
+const StateIcon = memo(function StateIcon({ state }: { state: PhysicalState }): ReactElement {
+  const backgroundColor = STATE_COLORS[useScheme()][state];
+  return (
+    <View style={[styles.stateBadge, { backgroundColor }]}>
+      <Icon name={STATE_ICONS[state]} color="text" size={20} />
+    </View>
+  );
+});
+
+const MolarMassUnit = memo(function MolarMassUnit(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {width / fontScale < MIN_WIDE_WIDTH ? '\ng/mol' : `${NO_BREAK_SPACE}g/mol`}
+    </AppText>
+  );
+});
+
 export const SubstanceRow = memo(function SubstanceRow({
   substance,
   query,
@@ -47,8 +73,6 @@ export const SubstanceRow = memo(function SubstanceRow({
   isLast,
   onOpen,
 }: SubstanceRowProps): ReactElement {
-  const stateColors = STATE_COLORS[useScheme()];
-  const { width, fontScale } = useWindowDimensions();
   const { formula, stateAt25C } = substance;
   const name = addBreakOpportunities(substance.name);
   const molarMass = formatSignificant(substance.molarMass, useAppSelector(selectSigFigs));
@@ -62,9 +86,7 @@ export const SubstanceRow = memo(function SubstanceRow({
         onPress={() => onOpen({ substanceId: substance.id })}
         style={styles.row}
       >
-        <View style={[styles.stateBadge, { backgroundColor: stateColors[stateAt25C] }]}>
-          <Icon name={STATE_ICONS[stateAt25C]} color="text" size={20} />
-        </View>
+        <StateIcon state={stateAt25C} />
         <View style={styles.texts}>
           <AppText variant="strong" numberOfLines={3}>
             {highlightMatches(name, query, 'strong')}
@@ -74,14 +96,10 @@ export const SubstanceRow = memo(function SubstanceRow({
             {alias !== null && [' · ', ...highlightMatches(alias, query, 'caption')]}
           </AppText>
         </View>
-        <View style={width / fontScale < MIN_WIDE_WIDTH ? styles.stackedMass : styles.inlineMass}>
-          <AppText variant="bodyMedium" isTabular>
-            {molarMass}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            g/mol
-          </AppText>
-        </View>
+        <AppText variant="bodyMedium" isTabular style={styles.molarMass}>
+          {molarMass}
+          <MolarMassUnit />
+        </AppText>
       </Touchable>
     </CardListItem>
   );
@@ -97,6 +115,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   texts: { flex: 1 },
-  inlineMass: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  stackedMass: { alignItems: 'flex-end' },
+  molarMass: { textAlign: 'right' },
 });
