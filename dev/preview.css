@@ -70,3 +70,8 @@ textarea {
 ::selection {
   background: rgb(14 133 119 / 30%);
 }
+
+/* A phone detaches the inactive tabs. Here they would still be painted, and take keyboard focus. */
+div[aria-hidden='true']:has([role='heading']) {
+  visibility: hidden;
+}
