@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { selectBalanceResult } from '../../store/equationSelectors';
 import { selectDraftText, selectSubmittedText } from '../../store/equationSlice';
 import { submitDraft, submitEquation } from '../../store/equationThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../components/Button';
+import type { FormScrollHandle } from '../components/FormScrollView';
 import { Screen } from '../components/Screen';
 import { BalanceError } from './BalanceError';
 import { BalanceResult } from './BalanceResult';
@@ -21,7 +22,7 @@ export function BalanceScreen(): ReactElement {
   const submittedText = useAppSelector(selectSubmittedText) ?? '';
   const isDraftBlank = useAppSelector(state => selectDraftText(state).trim() === '');
   const fieldRef = useRef<EquationFieldHandle>(null);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<FormScrollHandle>(null);
   // Not the field's focus, which a helper key takes for a moment when pressed with a pointer.
   const [isEditing, setIsEditing] = useState(false);
 
@@ -36,7 +37,7 @@ export function BalanceScreen(): ReactElement {
   }, [stopEditing]);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.scrollToTop();
   }, [submittedText]);
 
   const startEditing = useCallback(() => setIsEditing(true), []);

@@ -7,6 +7,7 @@ import {
   type Ref,
 } from 'react';
 import { ScrollView, type HostInstance, type ScrollViewProps } from 'react-native';
+import { getRevealDistance } from './getRevealDistance';
 
 /** Room below a revealed field for its error message. */
 const FIELD_CLEARANCE = 48;
@@ -14,35 +15,47 @@ const FIELD_CLEARANCE = 48;
 /** A field reports itself here when it gains focus, and null when it loses focus. */
 export const FocusedFieldContext = createContext<(field: HostInstance | null) => void>(() => {});
 
+export interface FormScrollHandle {
+  scrollToTop: () => void;
+  /** Scrolls by the least distance that shows view and the clearance below it. */
+  revealView: (view: HostInstance | null, clearance: number) => void;
+}
+
 /** Keeps the focused field visible when the keyboard shrinks the scroll view. */
 export function FormScrollView({
   ref,
   ...scrollViewProps
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+}: ScrollViewProps & { ref?: Ref<FormScrollHandle> }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const focusedFieldRef = useRef<HostInstance | null>(null);
   const scrollOffsetRef = useRef(0);
-  useImperativeHandle(ref, () => scrollViewRef.current as ScrollView);
 
-  const revealFocusedField = useCallback(() => {
+  const revealView = useCallback((view: HostInstance | null, clearance: number) => {
     const scrollView = scrollViewRef.current;
-    focusedFieldRef.current?.measureInWindow((_fieldX, fieldY, _fieldWidth, fieldHeight) => {
+    view?.measureInWindow((_viewX, viewY, _viewWidth, viewHeight) => {
       scrollView?.getNativeScrollRef()?.measureInWindow((_x, viewportY, _width, viewportHeight) => {
-        const overlap = fieldY + fieldHeight + FIELD_CLEARANCE - (viewportY + viewportHeight);
-        const distance = Math.min(overlap, fieldY - viewportY);
-        if (distance > 0) {
+        const distance = getRevealDistance(
+          { top: viewY, bottom: viewY + viewHeight + clearance },
+          { top: viewportY, bottom: viewportY + viewportHeight },
+        );
+        if (distance !== 0) {
           scrollView.scrollTo({ y: scrollOffsetRef.current + distance });
         }
       });
     });
   }, []);
 
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollViewRef.current?.scrollTo({ y: 0, animated: false }),
+    revealView,
+  }));
+
   const trackFocusedField = useCallback(
     (field: HostInstance | null) => {
       focusedFieldRef.current = field;
-      revealFocusedField();
+      revealView(field, FIELD_CLEARANCE);
     },
-    [revealFocusedField],
+    [revealView],
   );
 
   return (
@@ -54,7 +67,7 @@ export function FormScrollView({
         onScroll={event => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}
-        onLayout={revealFocusedField}
+        onLayout={() => revealView(focusedFieldRef.current, FIELD_CLEARANCE)}
         {...scrollViewProps}
       />
     </FocusedFieldContext>

@@ -1,10 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SETTINGS_ROUTE_NAMES } from '../routes';
 import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING } from '../theme';
-import { FormScrollView } from './FormScrollView';
+import { FormScrollView, type FormScrollHandle } from './FormScrollView';
 import { ScreenHeader } from './ScreenHeader';
 
 interface ScreenProps {
@@ -16,7 +16,7 @@ interface ScreenProps {
   isFullWidth?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<FormScrollHandle>;
   children?: ReactNode;
 }
 

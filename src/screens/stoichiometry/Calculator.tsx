@@ -1,10 +1,12 @@
 import { memo, useRef, type ReactElement } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../store/hooks';
 import { calculateAmounts } from '../../store/stoichiometryThunks';
+import type { FormError } from '../../utils/chemistry/stoichiometry/form/solveForm';
 import type { BalancedEquation } from '../../utils/chemistry/types';
+import type { FormScrollHandle } from '../components/FormScrollView';
 import { Screen } from '../components/Screen';
-import { useIsCompactHeight } from '../theme';
+import { SPACING, useIsCompactHeight } from '../theme';
 import { CalculateBar } from './CalculateBar';
 import { CalculatorSettings } from './CalculatorSettings';
 import { EquationBanner } from './EquationBanner';
@@ -20,18 +22,27 @@ export const Calculator = memo(function Calculator({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const isCompact = useIsCompactHeight();
-  const scrollRef = useRef<ScrollView>(null);
-  const rowOffsetsRef = useRef<number[]>([]);
+  const scrollRef = useRef<FormScrollHandle>(null);
+  const formRef = useRef<View>(null);
+  const rowViewsRef = useRef<(View | null)[]>([]);
+
+  function revealOutcome(error: FormError | null): void {
+    if (!error) {
+      // The form starts with the gas conditions, so they stay visible above the volumes.
+      scrollRef.current?.revealView(formRef.current, SPACING.xs);
+    } else if (error.kind === 'invalid_rows') {
+      const rowIndex = error.errorsByRow.findIndex(errors => errors.length > 0);
+      scrollRef.current?.revealView(rowViewsRef.current[rowIndex], SPACING.xs);
+    } else {
+      scrollRef.current?.scrollToTop();
+    }
+  }
 
   function submitForm(): void {
     Keyboard.dismiss();
     const error = dispatch(calculateAmounts());
-    if (error?.kind === 'invalid_rows') {
-      const rowIndex = error.errorsByRow.findIndex(errors => errors.length > 0);
-      scrollRef.current?.scrollTo({ y: rowIndex === 0 ? 0 : rowOffsetsRef.current[rowIndex] });
-    } else if (error) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
+    // By the next frame, the rows have grown by their results or messages.
+    requestAnimationFrame(() => revealOutcome(error));
   }
 
   // In landscape, a bar above the keyboard would leave no room for the focused field.
@@ -42,21 +53,26 @@ export const Calculator = memo(function Calculator({
       footer={!isCompact && <CalculateBar isPinned onCalculate={submitForm} />}
     >
       <EquationBanner equation={equation} />
-      <CalculatorSettings />
-      <FormNotice species={equation.species} />
-      {equation.species.map((species, rowIndex) => (
-        <View
-          key={rowIndex}
-          onLayout={event => {
-            rowOffsetsRef.current[rowIndex] = event.nativeEvent.layout.y;
-          }}
-        >
-          <SpeciesRow species={species} rowIndex={rowIndex} onSubmit={submitForm} />
-        </View>
-      ))}
+      <View ref={formRef} collapsable={false} style={styles.form}>
+        <CalculatorSettings />
+        <FormNotice species={equation.species} />
+        {equation.species.map((species, rowIndex) => (
+          <View
+            key={rowIndex}
+            ref={view => {
+              rowViewsRef.current[rowIndex] = view;
+            }}
+            collapsable={false}
+          >
+            <SpeciesRow species={species} rowIndex={rowIndex} onSubmit={submitForm} />
+          </View>
+        ))}
+      </View>
       {isCompact && <CalculateBar onCalculate={submitForm} />}
       <HeatCard />
       <TableActions />
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({ form: { gap: SPACING.md } });

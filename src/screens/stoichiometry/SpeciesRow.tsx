@@ -80,7 +80,7 @@ export function SpeciesRow({ species, rowIndex, onSubmit }: SpeciesRowProps): Re
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { paddingVertical: 10 },
+  card: { paddingVertical: SPACING.sm },
   limitingCard: { borderColor: colors.warning },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 }));

@@ -38,7 +38,7 @@ export function SupplyMeter({ formula, supply }: SupplyMeterProps): ReactElement
         )}
         <AppText variant="label">{outcome}</AppText>
       </View>
-      {usage && (
+      {usage && status === 'Excess' && (
         <AppText variant="caption" color="textSecondary">
           {usage.text}
         </AppText>
