@@ -6,6 +6,7 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const DEFAULT_FONT_SIZE = 16;
 const LARGE_TEXT_SCALE = 1.5;
 const TRANSITION_DURATION_MS = 400;
+const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const LAYOUTS = {
   '390': { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -35,6 +36,11 @@ async function enlargeText(page: Page) {
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   }, LARGE_TEXT_SCALE);
+}
+
+async function applyColorScheme(page: Page, colorScheme: (typeof COLOR_SCHEMES)[number]) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
 async function findSeriousViolations(page: Page, ignoredRuleIds: string[]) {
@@ -70,19 +76,22 @@ export function captureState(
       await openApp(page);
       await reachState(page);
       await page.evaluate(() => document.fonts.ready);
+      // Deferred content mounts in background renders, which end before the page is idle.
+      await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
       if (layoutName === 'large-text') {
-        // Deferred content has to mount before it can be enlarged.
-        await page.waitForTimeout(TRANSITION_DURATION_MS);
         await enlargeText(page);
       }
 
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(TRANSITION_DURATION_MS);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await applyColorScheme(page, colorScheme);
         await page.screenshot({
           path: `${OUTPUT_DIRECTORY}/${stateName}.${layoutName}.${colorScheme}.png`,
         });
-        if (layoutName === '390') {
+      }
+      // After the screenshots, because a toast can expire while axe runs.
+      if (layoutName === '390') {
+        for (const colorScheme of COLOR_SCHEMES) {
+          await applyColorScheme(page, colorScheme);
           expect.soft(await findSeriousViolations(page, ignoredRuleIds)).toEqual([]);
         }
       }

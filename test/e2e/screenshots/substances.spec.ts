@@ -44,7 +44,9 @@ captureState(
 captureState('substance-sublimes', page => openDetail(page, 'Carbon dioxide'));
 captureState('substance-decomposes', page => openDetail(page, 'Sucrose'));
 captureState('substance-few-values', page => openDetail(page, 'Iron(III) hydroxide'));
-captureState('substance-long-name', page => openDetail(page, 'Ethylenediaminetetraacetic acid'));
+captureState('substance-long-name', page =>
+  openDetail(page, '2,3,5,6,8,9,11,12-Octahydro-1,4,7,10,13-benzopentaoxacyclopentadecine'),
+);
 captureState('substance-formula-only', async page => {
   await search(page, 'K3Co(CO3)3');
   await page.getByRole('button', { name: 'Molar mass of' }).click();
