@@ -192,7 +192,7 @@ describe('the element sheet', () => {
     ['Neon', 'Electronegativity: —'],
     ['Carbon', 'Boiling point: 3825 °C (sublimes)'],
     ['Iron', 'Oxidation states: +2, +3'],
-    ['Iron', 'Iron-56: 91.754 %'],
+    ['Iron', 'Iron-56: 91.754%'],
     ['Fluorine', 'Discovered: 1886'],
     ['Fluorine', 'Electron configuration: [He] 2s2 2p5. Electrons per shell: 2, 7'],
   ])('%s shows "%s"', async (name, expectedLabel) => {

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     marginRight: SPACING.sm,
     paddingVertical: 6,
   },
-  formula: { minWidth: '38%', maxWidth: '100%' },
+  formula: { minWidth: 88, maxWidth: '100%' },
   name: { flexGrow: 1, flexShrink: 1 },
   chevron: { width: TOUCH_TARGET_SIZE, alignItems: 'center' },
 });

@@ -103,7 +103,12 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  unit: { minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.xs },
+  unit: {
+    justifyContent: 'flex-end',
+    minWidth: TOUCH_TARGET_SIZE,
+    paddingLeft: SPACING.xs,
+    paddingRight: 6,
+  },
   tag: {
     minHeight: TAG_HEIGHT,
     paddingLeft: 10,

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Favorite } from '../../store/favorite';
 import {
   findLabelError,
@@ -75,10 +75,21 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
         </>
       }
     >
+      <View style={styles.captions}>
+        <AppText variant="label" color="textSecondary">
+          Label
+        </AppText>
+        <AppText
+          variant="caption"
+          color={error === 'too_long' ? 'error' : 'textSecondary'}
+          isTabular
+        >
+          {getLabelLength(label)}/{MAX_LABEL_LENGTH}
+        </AppText>
+      </View>
       <TextField
         ref={inputRef}
         label="Label"
-        caption="Label"
         variant="inset"
         value={text}
         onChangeText={changedText => {
@@ -87,16 +98,6 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
         }}
         onSubmitEditing={saveLabel}
         errorMessage={visibleError && ERROR_MESSAGES[visibleError]}
-        trailing={
-          <AppText
-            variant="caption"
-            color={error === 'too_long' ? 'error' : 'textSecondary'}
-            isTabular
-            style={styles.counter}
-          >
-            {getLabelLength(label)}/{MAX_LABEL_LENGTH}
-          </AppText>
-        }
         selectTextOnFocus
         autoCapitalize="sentences"
         returnKeyType="done"
@@ -109,5 +110,5 @@ export function RenameDialog({ favorite, onHidden }: RenameDialogProps): ReactEl
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  counter: { marginRight: SPACING.md },
+  captions: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -SPACING.sm },
 });

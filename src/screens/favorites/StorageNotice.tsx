@@ -54,7 +54,7 @@ export function StorageNotice(): ReactElement | null {
         <Notice
           tone="warning"
           title="Some favorites could not be loaded"
-          message="Their saved data is damaged, and a copy of it stays on this device. Star any that you miss again."
+          message="Their saved data is damaged, and a copy of it stays on this device. If one is missing, balance it and star it again."
         >
           <NoticeButton label="OK" onPress={() => dispatch(damagedFavoritesAcknowledged())} />
         </Notice>

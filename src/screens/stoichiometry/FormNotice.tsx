@@ -64,7 +64,7 @@ export function FormNotice({ species }: { species: Species[] }): ReactElement | 
   return (
     <Notice
       tone="warning"
-      title="More than one amount is filled in"
+      title="More than one amount"
       message={
         hasProduct
           ? 'Start from one of them, or treat a product as isolated to get its percent yield.'

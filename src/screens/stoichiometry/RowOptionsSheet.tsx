@@ -65,7 +65,7 @@ function describePurity({ state }: RowModel): string {
   }
   return state === 'aqueous'
     ? 'The mass percent of the solution.'
-    : 'Or mass percent. It is allowed for in what you weigh.';
+    : 'Percent by mass. The amount to weigh is adjusted for it.';
 }
 
 function RowOptions({ row }: { row: RowModel }): ReactElement {
@@ -126,7 +126,7 @@ function RowOptions({ row }: { row: RowModel }): ReactElement {
       </Card>
       <Card>
         {renderField('purity', describePurity(row))}
-        {renderField('sampleMass', 'Of an impure sample: gives its purity.', MASS_UNITS)}
+        {renderField('sampleMass', 'Enter an impure sample’s mass to find its purity.', MASS_UNITS)}
         {(state !== 'gas' || isFilled(entry.fields.density)) &&
           renderField('density', describeDensity(row))}
       </Card>

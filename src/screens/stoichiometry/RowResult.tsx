@@ -27,8 +27,8 @@ export function RowResult({ formula, description }: RowResultProps): ReactElemen
       <View>
         <View style={styles.figures}>
           <Figure name={`Moles of ${formula}`} quantity={moles} style={styles.moles} />
-          {mass && <Figure name={`Mass of ${formula}`} quantity={mass} />}
-          {mass && <Figure name={`Volume of ${formula}`} quantity={volume} style={styles.volume} />}
+          {mass && <Figure name={`Mass of ${formula}`} quantity={mass} style={styles.mass} />}
+          {mass && <Figure name={`Volume of ${formula}`} quantity={volume} />}
         </View>
         <View style={styles.notes}>
           {particleText !== null && <AppText variant="bodyMedium">{particleText}</AppText>}
@@ -94,7 +94,7 @@ function Answer({ answer: { name, value, warning } }: { answer: RowAnswer }): Re
 const useStyles = createThemedStyles(colors => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   moles: { minWidth: '38%' },
-  volume: { marginLeft: 'auto' },
+  mass: { flexGrow: 1 },
   notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   volumeNote: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   answer: {

@@ -10,22 +10,22 @@ import { SelectField } from '../components/SelectField';
 import { HAIR_SPACE, SPACING } from '../theme';
 import { STATE_OPTIONS, type RowModel } from './rowModel';
 
+/** A longer term would not fit one line at 320 pt in the large size. */
+const MAX_LARGE_TERM_LENGTH = 18;
+
 /** The coefficient, the formula and the state picker. */
 export const RowTitle = memo(function RowTitle({ row }: { row: RowModel }): ReactElement {
   const dispatch = useAppDispatch();
   const { species, state, rowIndex } = row;
   const typesetName = typesetFormula(species.formula);
+  const termText = formatTerm({ ...species, stateLabel: '' });
+  const variant = termText.length > MAX_LARGE_TERM_LENGTH ? 'strong' : 'value';
 
   return (
     <View style={styles.title}>
-      <AppText
-        role="math"
-        aria-label={formatTerm({ ...species, stateLabel: '' })}
-        variant="value"
-        style={styles.formula}
-      >
+      <AppText role="math" aria-label={termText} variant={variant} style={styles.formula}>
         {species.coefficient !== 1 && (
-          <AppText variant="value" color="accent">
+          <AppText variant={variant} color="accent">
             {species.coefficient + HAIR_SPACE}
           </AppText>
         )}

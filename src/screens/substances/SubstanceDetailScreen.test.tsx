@@ -25,8 +25,8 @@ beforeEach(async () => {
 test('gives the composition by mass', async () => {
   await openDetail('Ammonia');
 
-  expect(screen.getByLabelText('Nitrogen: 82.24 %')).toBeVisible();
-  expect(screen.getByLabelText('Hydrogen: 17.76 %')).toBeVisible();
+  expect(screen.getByLabelText('Nitrogen: 82.24%')).toBeVisible();
+  expect(screen.getByLabelText('Hydrogen: 17.76%')).toBeVisible();
 });
 
 test('describes the state by temperature', async () => {
@@ -74,7 +74,7 @@ test('an unlisted formula has a molar mass, a composition and dashes for the res
   await openDetail('SO4^2-', /^Molar mass of SO4/);
 
   expect(screen.getByLabelText('Molar mass: 96.06 g/mol')).toBeVisible();
-  expect(screen.getByLabelText('Sulfur: 33.38 %')).toBeVisible();
+  expect(screen.getByLabelText('Sulfur: 33.38%')).toBeVisible();
   expect(screen.getByLabelText('Melting point: —')).toBeVisible();
 });
 

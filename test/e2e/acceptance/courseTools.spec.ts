@@ -40,7 +40,7 @@ test('a dilution to a higher concentration is refused', async ({ page }) => {
 
 test('a composition with oxygen by difference leads to its substance', async ({ page }) => {
   await openComposition(page, { C: '49.48', H: '5.19', N: '28.85' });
-  await pressButton(page, 'The other 16.48% is oxygen');
+  await pressButton(page, 'Add 16.48% oxygen');
   await fillField(page, 'Molar mass', '194');
   await pressButton(page, 'Caffeine');
 

@@ -22,7 +22,7 @@ export function IsotopeCard({ element }: { element: Element }): ReactElement {
   return (
     <Card title="Natural isotopes" titleAccessory="Abundance">
       {naturalIsotopes.map(({ massNumber, abundancePercent }) => {
-        const abundanceText = `${formatReferenceValue(abundancePercent)} %`;
+        const abundanceText = `${formatReferenceValue(abundancePercent)}%`;
         return (
           <View
             key={massNumber}

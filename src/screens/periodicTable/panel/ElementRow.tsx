@@ -6,7 +6,7 @@ import { CardListItem } from '../../components/CardListItem';
 import { ElementBadge } from '../../components/ElementBadge';
 import { FractionBar } from '../../components/FractionBar';
 import { Touchable } from '../../components/Touchable';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme';
+import { COLORS, SPACING, TOUCH_TARGET_SIZE, useScheme } from '../../theme';
 import type { Cell, HeatCell } from '../coloring/types';
 
 interface ElementRowProps {
@@ -26,6 +26,8 @@ export const ElementRow = memo(function ElementRow({
   onSelect,
 }: ElementRowProps): ReactElement {
   const { element, backgroundColor, textColor } = cell;
+  // The highest heat colors are too dark to show on the dark theme's track.
+  const barColor = useScheme() === 'dark' ? COLORS.dark.accent : backgroundColor;
   const isRanking = variant === 'ranking';
   const detail = isRanking ? cell.description : `No. ${element.atomicNumber}`;
 
@@ -53,7 +55,7 @@ export const ElementRow = memo(function ElementRow({
             </AppText>
           </View>
           {isRanking && 'fraction' in cell && (
-            <FractionBar fraction={cell.fraction} color={backgroundColor} />
+            <FractionBar fraction={cell.fraction} color={barColor} />
           )}
         </View>
       </Touchable>

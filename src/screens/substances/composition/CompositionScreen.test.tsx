@@ -48,7 +48,7 @@ test('opens the catalog match of a molecular formula', async () => {
 
 test('adds oxygen by difference', async () => {
   await fillRows({ C: '52.14', H: '13.13' });
-  await pressButton('The other 34.73% is oxygen');
+  await pressButton('Add 34.73% oxygen');
 
   expect(screen.getByLabelText('Empirical formula: C2H6O')).toBeVisible();
 });

@@ -68,7 +68,7 @@ export function CompositionScreen(): ReactElement {
         </View>
         {remainder && (
           <Button
-            label={`The other ${remainder.row.amountText}% is ${remainder.atomType.name.toLowerCase()}`}
+            label={`Add ${remainder.row.amountText}% ${remainder.atomType.name.toLowerCase()}`}
             icon="auto-fix"
             variant="tonal"
             onPress={() => setRow(remainder.rowIndex, remainder.row)}

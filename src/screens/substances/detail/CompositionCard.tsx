@@ -18,7 +18,7 @@ export function CompositionCard({ formula }: { formula: ParsedFormula }): ReactE
   const sigFigs = useAppSelector(selectSigFigs);
   const shares = computeMassComposition(formula, useCatalog()).map(
     ({ name, massPercent }, index) => {
-      const value = `${formatSignificant(massPercent, sigFigs)} %`;
+      const value = `${formatSignificant(massPercent, sigFigs)}%`;
       const color = chartColors[index % chartColors.length];
       return { name, value, color, percent: massPercent, label: `${name}: ${value}` };
     },

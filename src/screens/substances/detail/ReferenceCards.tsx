@@ -41,15 +41,19 @@ export function ThermochemistryCard({ substance }: { substance: Substance }): Re
   const rows = PHASES.flatMap(phase => {
     const values = substance.thermochemistry[phase];
     return [
-      { name: `ΔfH°, ${phase}`, value: values?.formationEnthalpyKjPerMol, unit: 'kJ/mol' },
-      { name: `S°, ${phase}`, value: values?.entropyJPerMolK, unit: 'J/(mol·K)' },
+      {
+        name: `Formation enthalpy, ${phase}`,
+        value: values?.formationEnthalpyKjPerMol,
+        unit: 'kJ/mol',
+      },
+      { name: `Entropy, ${phase}`, value: values?.entropyJPerMolK, unit: 'J/(mol·K)' },
     ].flatMap(({ name, value = null, unit }) =>
       value === null ? [] : { name, value: `${formatReferenceValue(value)} ${unit}` },
     );
   });
 
   return rows.length === 0 ? null : (
-    <Card title={`Formation enthalpy and entropy at ${temperature}`} style={styles.compactCard}>
+    <Card title={`Standard values at ${temperature}`} style={styles.compactCard}>
       {rows.map(row => (
         <CopyableRow key={row.name} {...row} />
       ))}
