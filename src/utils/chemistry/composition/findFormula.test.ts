@@ -71,6 +71,13 @@ test('marks the fit to rough weighings as uncertain', () => {
   });
 });
 
+test.each(['C 31, H 3, N 12, O 27, S 27', 'C 23, H 1, Br 76', 'C 56, H 5, Cl 28, N 11'])(
+  'marks the fit to %s as uncertain, since one digit of hydrogen fits several counts',
+  figures => {
+    expect(findFormulaFor(figures)).toMatchObject({ kind: 'fit', isCertain: false });
+  },
+);
+
 test('lists the alternatives when the figures cannot tell formulas apart', () => {
   const { bestFit, alternatives } = findFormulaFor('C 42.1, H 6.4, O 51.5');
   expect(bestFit.empirical.formula).toBe('C12H22O11');

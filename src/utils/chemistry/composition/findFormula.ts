@@ -43,6 +43,8 @@ const MAX_SMALL_COUNT = 6;
 const MIN_LARGE_RATIO_PROBABILITY = 0.7;
 /** Allows for rounded atomic masses, as a fraction of the sample. */
 const REPRODUCTION_TOLERANCE = 0.0015;
+/** A figure such as "3%" of hydrogen fits several counts, whichever of them is the likeliest. */
+const MAX_CERTAIN_RELATIVE_RESOLUTION = 0.15;
 
 export function getTotal(components: Component[]): number {
   return getSum(components.map(({ value }) => value));
@@ -86,6 +88,10 @@ function reproducesFigures({ calculatedValues }: FormulaFit, components: Compone
   );
 }
 
+function isCoarse({ value, resolution }: Measurement): boolean {
+  return resolution > MAX_CERTAIN_RELATIVE_RESOLUTION * value;
+}
+
 function isPlausible(
   { counts, multiplier, probability }: FormulaCandidate,
   components: Component[],
@@ -113,7 +119,9 @@ export function findFormula(composition: Composition): CompositionResult {
   }
   const bestFit = createFit(best, composition);
   const isCertain =
-    best.probability >= CERTAIN_PROBABILITY && reproducesFigures(bestFit, components);
+    best.probability >= CERTAIN_PROBABILITY &&
+    reproducesFigures(bestFit, components) &&
+    !components.some(isCoarse);
   const alternatives = others
     .slice(0, MAX_ALTERNATIVE_COUNT)
     .filter(({ probability }) => probability >= MIN_ALTERNATIVE_PROBABILITY)
