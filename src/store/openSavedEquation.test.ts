@@ -1,4 +1,5 @@
 import { startStore } from '../../test/startStore';
+import { selectCurrentEquation } from './equationSelectors';
 import { selectCurrentEquationTexts } from './equationSlice';
 import { openSavedEquation } from './openSavedEquation';
 
@@ -28,4 +29,18 @@ test.each([
     inputText: BALANCED_TEXT,
     balancedText: BALANCED_TEXT,
   });
+});
+
+test.each([
+  ['CUCO3 → CUO + CO2', [1, 1, 1]],
+  ['2Fe2O3 + 3O2 + 4SrCo3 → 4SrFeO3 + 6Co2', [2, 3, 4, 4, 6]],
+  ['2CaOH2(s) + O2 → 2CaO(s) + 2H2O', [2, 1, 2, 2]],
+  ['THF^+ + e^- → THF', [1, 1, 1]],
+])('opens %s with its coefficients, though it is no longer read so', async (text, expected) => {
+  const store = await startStore();
+
+  store.dispatch(openSavedEquation({ inputText: text, balancedText: text }));
+
+  const { species } = selectCurrentEquation(store.getState());
+  expect(species.map(({ coefficient }) => coefficient)).toEqual(expected);
 });

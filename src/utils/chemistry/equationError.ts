@@ -21,7 +21,11 @@ const KIND_BY_CAUSE = {
   oxidation_state: 'syntax',
   upper_case_symbol: 'ambiguous',
   mistyped_chlorine: 'syntax',
+  mistyped_liquid_state: 'syntax',
+  missing_punctuation: 'syntax',
   group_abbreviation: 'syntax',
+  acronym: 'syntax',
+  isomer_prefix: 'syntax',
   equation_too_long: 'limit_exceeded',
   formula_too_long: 'limit_exceeded',
   too_many_species: 'limit_exceeded',
@@ -56,6 +60,7 @@ export type SuggestionKind =
   | 'species_removed'
   | 'species_moved'
   | 'separate_reaction'
+  | 'oxygen_release'
   | 'smallest_balance'
   | 'other_balance';
 

@@ -1,5 +1,5 @@
 import type { SymbolTable } from './getSymbolTable';
-import { isMetal } from './parsing/findPlausibleIons';
+import { isMetal } from './isMetal';
 import type { Species } from './types';
 
 export interface IonPair {

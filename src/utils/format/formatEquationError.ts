@@ -95,9 +95,25 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
     `Is there chlorine in '${text}' ${position}?`,
     'Chlorine is Cl, with a small L. A capital I is iodine, and 1 is a count.',
   ],
+  mistyped_liquid_state: ({ text, position }) => [
+    `Is '${text}' ${position} a liquid?`,
+    'The liquid state is (l), with a small L. A capital I is iodine.',
+  ],
+  missing_punctuation: ({ text, position }) => [
+    `Is something missing from '${text}' ${position}?`,
+    'A repeated group needs brackets, as in Ca(OH)2, and a hydrate needs a dot, as in CuSO4·5H2O.',
+  ],
   group_abbreviation: ({ text, position }) => [
     `'${text}' ${position} has an abbreviation`,
     'Write out the atoms of a group such as Ac, Ph or Me, so that its mass is right.',
+  ],
+  acronym: ({ text, position }) => [
+    `'${text}' ${position} is an abbreviation`,
+    'Its letters are not element symbols. Type its formula, so that its mass is right.',
+  ],
+  isomer_prefix: ({ text, position }) => [
+    `Isomer prefix '${text}' ${position}`,
+    'Leave it out of a formula, or type the name of the substance.',
   ],
   equation_too_long: () => [
     'This equation is too long',
@@ -191,6 +207,7 @@ export const SUGGESTION_CAPTIONS: Record<SuggestionKind, string> = {
   species_removed: 'Remove it',
   species_moved: 'Move it across the arrow',
   separate_reaction: 'A separate reaction',
+  oxygen_release: 'If each H₂O₂ or O₃ leaves one O₂',
   smallest_balance: 'Smallest whole numbers, one of many',
   other_balance: 'One balance of many',
 };

@@ -15,6 +15,24 @@ describe.each([
   ['a name in any case', { ETHANOL: 'Ethanol', ' water ': 'Water', tin: 'Tin' }],
   ['a synonym', { 'ethanoic acid': 'Acetic acid', 'table salt': 'Sodium chloride' }],
   [
+    'a household name',
+    { vinegar: 'Acetic acid', 'battery acid': 'Sulfuric acid', mothballs: 'Naphthalene' },
+  ],
+  ['an acronym', { ADP: 'Adenosine diphosphate', DTT: 'Dithiothreitol', THF: 'Tetrahydrofuran' }],
+  [
+    'a grade, a form or a concentration',
+    {
+      'oxygen gas': 'Oxygen',
+      'conc. HCl': 'Hydrogen chloride',
+      '0.1 M NaOH': 'Sodium hydroxide',
+      'sodium sulfate, anhydrous': 'Sodium sulfate',
+      'distilled water': 'Water',
+      'ethanol (96%)': 'Ethanol',
+    },
+  ],
+  ['abbreviated groups', { Et3N: 'Triethylamine', iPrOH: '2-Propanol', HOAc: 'Acetic acid' }],
+  ['a hydrate written with x', { 'CuSO4 x 5H2O': 'Copper(II) sulfate pentahydrate' }],
+  [
     'either spelling',
     { 'sulphuric acid': 'Sulfuric acid', aluminum: 'Aluminium', aluminium: 'Aluminium' },
   ],
@@ -112,4 +130,8 @@ test('any text gives a bounded list without duplicates', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each(['tear gas', 'baking powder'])('does not match a part of %s on its own', query => {
+  expect(searchNames(query)).toEqual([]);
 });

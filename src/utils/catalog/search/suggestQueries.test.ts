@@ -13,6 +13,8 @@ test.each([
   ['Potasium permangenate', 'potassium permanganate'],
   ['NaCl0', 'NaClO'],
   ['h20', 'H2O'],
+  ['CaOH2', 'Ca(OH)2'],
+  ['cuso45h2o', 'CuSO4·5H2O'],
 ])('suggests for %s first %s', (query, expected) => {
   expect(suggestQueries(query, catalog)[0]).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { findFormulaReadings } from '../../chemistry/parsing/parseFormula';
+import { listPunctuatedSpellings } from '../../chemistry/parsing/rejectMissingPunctuation';
 import { findSubstancesByFormula } from '../findSubstances';
 import { splitNameWords } from '../nameKeys';
 import type { Catalog, Substance } from '../types';
@@ -71,15 +72,15 @@ function correctSpelling(query: string, catalog: Catalog, scope: Substance[]): s
     .map(({ text }) => text);
 }
 
-/** "H20" for H2O. */
-function correctZeros(query: string, catalog: Catalog, scope: Substance[]): string[] {
-  return query.includes('0')
-    ? findFormulaReadings(query.replace(/0/g, 'O'), catalog)
-        .filter(formula =>
-          findSubstancesByFormula(formula, catalog).some(match => scope.includes(match)),
-        )
-        .map(({ formula }) => formula)
-    : [];
+/** "H20" for H2O, and "CaOH2" for Ca(OH)2. */
+function correctFormula(query: string, catalog: Catalog, scope: Substance[]): string[] {
+  const zeroRepairs = query.includes('0') ? [query.replace(/0/g, 'O')] : [];
+  return [...zeroRepairs, ...listPunctuatedSpellings(query)]
+    .flatMap(spelling => findFormulaReadings(spelling, catalog))
+    .filter(formula =>
+      findSubstancesByFormula(formula, catalog).some(match => scope.includes(match)),
+    )
+    .map(({ formula }) => formula);
 }
 
 /** Near spellings of query, the likeliest first. Each of them finds a substance in scope. */
@@ -88,5 +89,5 @@ export function suggestQueries(
   catalog: Catalog,
   scope: Substance[] = catalog.substances,
 ): string[] {
-  return [...correctZeros(query, catalog, scope), ...correctSpelling(query, catalog, scope)];
+  return [...correctFormula(query, catalog, scope), ...correctSpelling(query, catalog, scope)];
 }

@@ -3,14 +3,10 @@ import { isCommonIon } from '../parsing/commonIons';
 import { findArrow } from '../parsing/findArrow';
 import { catchNotationError, NotationError } from '../parsing/NotationError';
 import { parseEquation } from '../parsing/parseEquation';
-import type { Term } from '../parsing/types';
 import type { SourceRange } from '../types';
 import { rejectAmbiguousMultiplier } from './rejectAmbiguousMultiplier';
-import { solveEquation, type Solution } from './solveEquation';
-
-export interface SolvedEquation extends Solution {
-  terms: Term[];
-}
+import { repairLetterCase } from './repairLetterCase';
+import { solveEquation, type SolvedEquation } from './solveEquation';
 
 export type Analysis = SolvedEquation | NotationError;
 
@@ -20,10 +16,9 @@ export function isBalanced(analysis: Analysis): boolean {
 
 function analyzeAtArrow(text: string, arrow: SourceRange, catalog: Catalog): Analysis {
   return catchNotationError(() => {
-    const terms = parseEquation(text, arrow, catalog);
-    const { matrix, basis, coefficients } = solveEquation(terms);
-    rejectAmbiguousMultiplier(terms, matrix, catalog);
-    return { terms, matrix, basis, coefficients };
+    const equation = solveEquation(parseEquation(text, arrow, catalog));
+    rejectAmbiguousMultiplier(equation, catalog);
+    return repairLetterCase(text, equation, catalog);
   });
 }
 

@@ -6,9 +6,10 @@ import { NotationError } from '../parsing/NotationError';
 import { toFailure } from '../parsing/toFailure';
 import { findSuggestions } from '../suggestions/findSuggestions';
 import type { BalancedEquation } from '../types';
-import { analyzeEquation, type Analysis, type SolvedEquation } from './analyzeEquation';
+import { analyzeEquation, type Analysis } from './analyzeEquation';
 import { checkTypedCoefficients, type CoefficientCheck } from './checkTypedCoefficients';
 import { diagnoseEquation } from './diagnoseEquation';
+import type { SolvedEquation } from './solveEquation';
 
 export interface BalanceSuccess {
   ok: true;

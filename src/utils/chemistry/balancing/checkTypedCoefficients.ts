@@ -1,7 +1,6 @@
 import { getAtomBalance, type BalanceRow } from '../getAtomBalance';
-import type { SolvedEquation } from './analyzeEquation';
 import { getDotProduct } from './findNullSpace';
-import { getTypedCoefficients } from './solveEquation';
+import { getTypedCoefficients, type SolvedEquation } from './solveEquation';
 
 export type CoefficientCheck =
   | { status: 'correct' }

@@ -2,9 +2,9 @@ import type { ErrorCause } from '../equationError';
 import { getSum } from '../getSum';
 import type { Term } from '../parsing/types';
 import type { Side } from '../types';
-import type { SolvedEquation } from './analyzeEquation';
 import { CHARGE_LABEL } from './buildMatrix';
 import { findNullSpace } from './findNullSpace';
+import type { SolvedEquation } from './solveEquation';
 
 export interface Diagnosis {
   cause: ErrorCause;

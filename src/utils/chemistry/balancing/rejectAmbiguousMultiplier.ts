@@ -3,8 +3,8 @@ import { getSymbolTable } from '../getSymbolTable';
 import { catchNotationError, createEdits, NotationError } from '../parsing/NotationError';
 import { readFormula } from '../parsing/readFormula';
 import type { Term } from '../parsing/types';
-import { buildMatrix, type ConservationMatrix } from './buildMatrix';
-import { getTypedCoefficients, isConserved } from './solveEquation';
+import { buildMatrix } from './buildMatrix';
+import { getTypedCoefficients, isConserved, type SolvedEquation } from './solveEquation';
 
 function hasNumberBeforeParts({ text, formula }: Term): boolean {
   return Number(text.typedCoefficient) > 1 && formula.formula.includes('·');
@@ -16,8 +16,7 @@ function hasNumberBeforeParts({ text, formula }: Term): boolean {
  * balance only the other way, as with 2CaSO4·H2O.
  */
 export function rejectAmbiguousMultiplier(
-  terms: Term[],
-  matrix: ConservationMatrix,
+  { terms, matrix }: SolvedEquation,
   catalog: Catalog,
 ): void {
   if (!terms.some(hasNumberBeforeParts) || isConserved(matrix, getTypedCoefficients(terms))) {

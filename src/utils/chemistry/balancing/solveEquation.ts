@@ -3,7 +3,8 @@ import type { Term } from '../parsing/types';
 import { buildMatrix, type ConservationMatrix } from './buildMatrix';
 import { findNullSpace, getDotProduct, reduceVector } from './findNullSpace';
 
-export interface Solution {
+export interface SolvedEquation {
+  terms: Term[];
   matrix: ConservationMatrix;
   basis: bigint[][];
   /** The smallest positive integers that balance the equation, or null when there are none. */
@@ -19,7 +20,7 @@ export function isConserved({ rows }: ConservationMatrix, coefficients: bigint[]
   return rows.every(row => getDotProduct(row, coefficients) === 0n);
 }
 
-export function solveEquation(terms: Term[]): Solution {
+export function solveEquation(terms: Term[]): SolvedEquation {
   const matrix = buildMatrix(terms);
   const basis = findNullSpace(matrix.rows, terms.length);
   // Among several independent balances, only the typed coefficients can select one.
@@ -28,5 +29,5 @@ export function solveEquation(terms: Term[]): Solution {
     candidate !== undefined &&
     candidate.every(coefficient => coefficient > 0n) &&
     isConserved(matrix, candidate);
-  return { matrix, basis, coefficients: isBalanced ? candidate : null };
+  return { terms, matrix, basis, coefficients: isBalanced ? candidate : null };
 }

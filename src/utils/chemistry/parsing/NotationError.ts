@@ -1,5 +1,6 @@
 import type { ErrorCause } from '../equationError';
 import type { SourceRange } from '../types';
+import type { FormulaText } from './types';
 
 /** Replaces the range of the normalized text. */
 export interface TextEdit extends SourceRange {
@@ -33,8 +34,22 @@ export function createRange(start: number, length = 1): SourceRange {
   return { start, end: start + length };
 }
 
+export function getFormulaRange({ formulaStart, formulaText }: FormulaText): SourceRange {
+  return createRange(formulaStart, formulaText.length);
+}
+
 export function createEdits({ start, end }: SourceRange, replacements: string[]): TextEdit[] {
   return replacements.map(replacement => ({ start, end, replacement }));
+}
+
+/** An error about the whole formula, which each of replacements would correct. */
+export function createMisreadingError(
+  cause: ErrorCause,
+  text: FormulaText,
+  replacements: string[] = [],
+): NotationError {
+  const range = getFormulaRange(text);
+  return new NotationError(cause, range, createEdits(range, replacements));
 }
 
 export function applyEdit(text: string, { start, end, replacement }: TextEdit): string {

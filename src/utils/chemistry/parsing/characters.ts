@@ -17,3 +17,8 @@ export function matchAt(pattern: RegExp, text: string, index: number): string {
   pattern.lastIndex = index;
   return pattern.exec(text)?.[0] ?? '';
 }
+
+/** A capital after the first letter, among small ones, is not the keyboard's doing. */
+export function hasDeliberateCase(text: string): boolean {
+  return /^(?=.*[a-z]).+[A-Z]/.test(text);
+}

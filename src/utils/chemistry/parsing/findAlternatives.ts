@@ -1,9 +1,17 @@
 import type { Catalog } from '../../catalog/types';
-import { getSymbolTable } from '../getSymbolTable';
-import { findRecasings } from './findRecasings';
-import { catchNotationError, createEdits, createRange, NotationError } from './NotationError';
-import { readFormula } from './readFormula';
+import { hasDeliberateCase } from './characters';
+import { isKnownFormula, isListedAsWritten } from './isKnownFormula';
+import {
+  catchNotationError,
+  createEdits,
+  createMisreadingError,
+  createRange,
+  getFormulaRange,
+  NotationError,
+} from './NotationError';
+import { readIonName } from './readIonName';
 import { readName } from './readName';
+import { readRecasedTerms, readTypedTerm } from './readTerm';
 import { rejectAbbreviation } from './rejectAbbreviation';
 import type { Term, TermText } from './types';
 
@@ -12,12 +20,8 @@ const PHRASE = /^[a-z]{4,}(?: [a-z]+)+$/i;
 const INNER_STATE = /\((?:s|l|g|aq)\)(?= *\d*[A-Z([])/;
 // Recasing would turn the note in NaCl(cr) into chromium.
 const TRAILING_NOTE = /(?<=[A-Z].*)\([a-z. ]+\)$/;
-/** A capital after the first letter, among small ones, is not the keyboard's doing. */
-const DELIBERATE_CASE = /^(?=.*[a-z]).+[A-Z]/;
-
-export function createNameError({ formulaText, formulaStart }: TermText): NotationError {
-  return new NotationError('unknown_name', createRange(formulaStart, formulaText.length));
-}
+const KEYBOARD_CASE = /^[A-Z][^A-Z(]*$/;
+const ISOMER_PREFIX = /^(?:[cimnopst]|iso|sec|tert|neo|cyclo|cis|trans)-(?=[([]?[A-Z]|c\d)/;
 
 function rejectLowerCaseLabel({ formulaText, formulaStart }: TermText): void {
   const state = INNER_STATE.exec(formulaText);
@@ -32,23 +36,49 @@ function rejectLowerCaseLabel({ formulaText, formulaStart }: TermText): void {
   }
 }
 
+/** Recasing would turn the prefix of c-C6H12 into a seventh carbon atom. */
+function rejectIsomerPrefix({ formulaText, formulaStart }: TermText): void {
+  const prefix = ISOMER_PREFIX.exec(formulaText);
+  if (prefix) {
+    const range = createRange(formulaStart, prefix[0].length);
+    throw new NotationError('isomer_prefix', range, createEdits(range, ['']));
+  }
+}
+
+/** A deliberate letter case gives way only when it is unknown and another is listed: AgNo3. */
+function listParsedAlternatives(typedTerm: Term, recasedTerms: Term[], catalog: Catalog): Term[] {
+  if (recasedTerms.length > 0 && !hasDeliberateCase(typedTerm.text.formulaText)) {
+    return recasedTerms;
+  }
+  const listedTerms = isKnownFormula(typedTerm.formula, catalog)
+    ? []
+    : recasedTerms.filter(({ formula }) => isListedAsWritten(formula, catalog));
+  return [typedTerm, ...listedTerms];
+}
+
+/** With a deliberate letter case, an unknown recasing such as HOBT for HOBt is only offered. */
+function rejectUnknownRecasings(
+  text: TermText,
+  typedError: NotationError,
+  recasedTerms: Term[],
+  catalog: Catalog,
+): void {
+  if (!recasedTerms.some(({ formula }) => isKnownFormula(formula, catalog))) {
+    const spellings = recasedTerms.map(term => term.text.formulaText);
+    const corrections = createEdits(getFormulaRange(text), spellings);
+    throw new NotationError(typedError.errorCause, typedError.range, corrections);
+  }
+}
+
 /** What one term may stand for: a name, or a formula in any letter case. Never empty. */
 export function findAlternatives(text: TermText, catalog: Catalog): Term[] {
-  const { formulaText, formulaStart } = text;
-  const symbolTable = getSymbolTable(catalog);
-  const readSpelling = (spelling: string): Term | NotationError =>
-    catchNotationError(() => ({
-      text: { ...text, formulaText: spelling },
-      formula: readFormula(spelling, formulaStart, symbolTable),
-      namedSubstanceId: null,
-    }));
-  const asTyped = readSpelling(formulaText);
-  const recasings = findRecasings(formulaText, symbolTable).map(readSpelling);
-  const terms = recasings.flatMap(term => (term instanceof NotationError ? [] : [term]));
+  const { formulaText } = text;
+  const asTyped = catchNotationError(() => readTypedTerm(text, catalog));
+  const { terms, errors } = readRecasedTerms(text, catalog);
   if (!(asTyped instanceof NotationError)) {
-    return terms.length === 0 || DELIBERATE_CASE.test(formulaText) ? [asTyped] : terms;
+    return listParsedAlternatives(asTyped, terms, catalog);
   }
-  const namedTerm = readName(text, terms, catalog);
+  const namedTerm = readIonName(text, catalog) ?? readName(text, terms, catalog);
   if (namedTerm) {
     return [namedTerm];
   }
@@ -56,16 +86,20 @@ export function findAlternatives(text: TermText, catalog: Catalog): Term[] {
     throw asTyped;
   }
   rejectLowerCaseLabel(text);
-  // Recasing would turn PhBr into PHBr.
-  if (DELIBERATE_CASE.test(formulaText)) {
+  // Recasing would turn PhBr into PHBr, whereas "Ph3" is PH3 with the keyboard's capital.
+  if (!KEYBOARD_CASE.test(formulaText)) {
     rejectAbbreviation(text, formulaText);
   }
+  rejectIsomerPrefix(text);
   if (terms.length > 0) {
+    if (hasDeliberateCase(formulaText)) {
+      rejectUnknownRecasings(text, asTyped, terms, catalog);
+    }
     return terms;
   }
   // The letters are symbols, so the fault is another one, as in "c02".
-  if (recasings.length > 0 && !PHRASE.test(formulaText)) {
-    throw recasings[0];
+  if (errors.length > 0 && !PHRASE.test(formulaText)) {
+    throw errors[0];
   }
-  throw WORD.test(formulaText) ? createNameError(text) : asTyped;
+  throw WORD.test(formulaText) ? createMisreadingError('unknown_name', text) : asTyped;
 }

@@ -1,8 +1,8 @@
-import type { Element, ElementCategory } from '../../catalog/types';
+import type { Element } from '../../catalog/types';
+import { isMetal } from '../isMetal';
 import { isCommonIon, isMonatomic } from './commonIons';
 import type { Formula } from './types';
 
-const NONMETAL_CATEGORIES: ElementCategory[] = ['nonmetal', 'halogen', 'noble-gas', 'metalloid'];
 /** The oxidation states that these elements keep when bound to a metal. */
 const LIGAND_STATES: Record<string, number[] | undefined> = {
   H: [1],
@@ -15,10 +15,6 @@ const LIGAND_STATES: Record<string, number[] | undefined> = {
 const MAX_USUAL_CHARGE = 4;
 // Bounds the number of sums that fitsOxidationStates enumerates.
 const MAX_ELEMENT_COUNT = 6;
-
-export function isMetal(element: Element): boolean {
-  return !NONMETAL_CATEGORIES.includes(element.category);
-}
 
 function fitsOxidationStates(ion: Formula, getStates: (element: Element) => number[]): boolean {
   if (ion.atoms.length === 1) {

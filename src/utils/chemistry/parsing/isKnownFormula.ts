@@ -18,3 +18,10 @@ export function readKnownFormula(text: string, catalog: Catalog): Formula | null
   const formula = catchNotationError(() => readFormula(text, 0, getSymbolTable(catalog)));
   return formula instanceof NotationError || !isKnownFormula(formula, catalog) ? null : formula;
 }
+
+/** Stricter than isKnownFormula: Na2COO2 has the atoms of Na2CO3, but is not written that way. */
+export function isListedAsWritten(formula: Formula, catalog: Catalog): boolean {
+  return formula.charge === 0
+    ? findSubstancesByFormula(formula, catalog).some(match => match.formula === formula.formula)
+    : isCommonIon(formula);
+}

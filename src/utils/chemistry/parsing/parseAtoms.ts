@@ -9,6 +9,7 @@
 import { multiplyCounts, NUMBER_PATTERN, parseCount, type Count } from '../count';
 import type { SymbolTable } from '../getSymbolTable';
 import { MAX_NESTING_DEPTH } from '../limits';
+import { ROMAN_NUMERALS } from '../romanNumerals';
 import { isDigit, isLowerCase, isUpperCase, matchAt } from './characters';
 import { createFormulaError } from './createFormulaError';
 import { createEdits, createRange, NotationError } from './NotationError';
@@ -33,7 +34,6 @@ const BOND = /(?:[-=≡]| *[=≡] *| +(?=[([]))(?=[A-Za-z([])/y;
 const SPACED_SINGLE_BOND = / *- *(?=[A-Z([])/y;
 const ORGANIC_START = /^\(?(?:[CH](?![a-z])|Cl|Br)/;
 const ROMAN_NUMERAL = /\((?:I{1,3}|IV|VI{0,3})\)(?!\d)/y;
-const ROMAN_NUMERALS = ['(I)', '(II)', '(III)', '(IV)', '(V)', '(VI)', '(VII)', '(VIII)'];
 
 function skip(scanner: Scanner, pattern: RegExp): string {
   const match = matchAt(pattern, scanner.text, scanner.index);
@@ -79,7 +79,7 @@ function rejectOxidationState({ text, index, offset, atoms }: Scanner): void {
   const numeral = atoms.length === 1 && matchAt(ROMAN_NUMERAL, text, index);
   if (numeral) {
     const range = createRange(offset + index, numeral.length);
-    const charge = `^${ROMAN_NUMERALS.indexOf(numeral) + 1}+`;
+    const charge = `^${ROMAN_NUMERALS.indexOf(numeral.slice(1, -1)) + 1}+`;
     const isLast = index + numeral.length === text.length;
     throw new NotationError('oxidation_state', range, createEdits(range, [isLast ? charge : '']));
   }

@@ -39,6 +39,7 @@ describe('names', () => {
     ['sodium + chlorine -> salt', '2Na + Cl2 → 2NaCl'],
     ['2 hydrogen(g) + oxygen(g) -> water(l)', '2H2(g) + O2(g) → 2H2O(l)'],
     ['zinc + hydrochloric acid -> ZnCl2 + H2', 'Zn + 2HCl(aq) → ZnCl2 + H2'],
+    ['vinegar + lye -> sodium acetate + water', 'CH3COOH(aq) + NaOH → CH3COONa + H2O'],
     ['ice -> steam', 'H2O(s) → H2O(g)'],
     ['dry ice -> CO2(g)', 'CO2(s) → CO2(g)'],
     ['lead + iodine -> lead iodide', 'Pb + I2 → PbI2'],

@@ -1,8 +1,7 @@
 import type { Catalog } from '../../catalog/types';
-import { getSymbolTable } from '../getSymbolTable';
 import type { Side, SourceRange } from '../types';
 import { catchNotationError, NotationError } from './NotationError';
-import { readFormula } from './readFormula';
+import { readTypedTerm } from './readTerm';
 import { rejectMisreading } from './rejectMisreading';
 import { repairTerms } from './repairTerms';
 import { splitEquation } from './splitEquation';
@@ -10,13 +9,8 @@ import { splitTerm } from './splitTerm';
 import type { Term, TermText } from './types';
 
 function readTerms(text: string, termTexts: TermText[], catalog: Catalog): Term[] {
-  const symbolTable = getSymbolTable(catalog);
   const asTyped = catchNotationError(() =>
-    termTexts.map(termText => ({
-      text: termText,
-      formula: readFormula(termText.formulaText, termText.formulaStart, symbolTable),
-      namedSubstanceId: null,
-    })),
+    termTexts.map(termText => readTypedTerm(termText, catalog)),
   );
   const terms =
     asTyped instanceof NotationError ? repairTerms(text, termTexts, asTyped, catalog) : asTyped;

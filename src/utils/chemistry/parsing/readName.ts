@@ -1,8 +1,9 @@
 import { findSubstanceByName } from '../../catalog/findSubstances';
 import type { Catalog, Substance } from '../../catalog/types';
 import { getSymbolTable } from '../getSymbolTable';
+import { ROMAN_NUMERALS } from '../romanNumerals';
 import { isKnownFormula } from './isKnownFormula';
-import { createEdits, createRange, NotationError } from './NotationError';
+import { createMisreadingError } from './NotationError';
 import { readFormula } from './readFormula';
 import type { Term, TermText } from './types';
 
@@ -10,10 +11,9 @@ const WORD = /[a-z]{3}/i;
 // Name lookup ignores punctuation, which would drop the charge from "sodium^+" or "iron+3".
 const CHARGE = /[+^]|-\d*$/;
 const SALT_NAME = /^([a-z]+) ([a-z]+(?:ide|ate|ite)\b.*)$/i;
-const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 /** The catalog lists these as synonyms of a pure substance, which is in another state. */
 const SOLUTION_NAME =
-  /^(?:(?:hydr(?:ochlor|obrom|o?iod|ofluor|ocyan|osul(?:f|ph)ur)|muriat)ic acid|lime ?water|bleach|formalin)$/i;
+  /^(?:(?:hydr(?:ochlor|obrom|o?iod|ofluor|ocyan|osul(?:f|ph)ur)|muriat)ic acid|(?:battery|stomach) acid|lime ?water|bleach|brine|formalin|saline|(?:white )?vinegar)$/i;
 const IMPLIED_STATES = [
   { namePattern: SOLUTION_NAME, state: 'aqueous', stateLabel: '(aq)' },
   { namePattern: /^(?:dry )?ice$/i, state: 'solid', stateLabel: '(s)' },
@@ -30,15 +30,14 @@ function addImpliedState(text: TermText): TermText {
 
 /** Finds "lead nitrate" as lead(II) nitrate. Throws when the metal forms several such salts. */
 function findSaltWithoutNumeral(text: TermText, catalog: Catalog): Substance | null {
-  const { formulaText, formulaStart } = text;
+  const { formulaText } = text;
   const names = SALT_NAME.test(formulaText)
     ? ROMAN_NUMERALS.map(numeral => formulaText.replace(SALT_NAME, `$1(${numeral}) $2`)).filter(
         name => findSubstanceByName(name, catalog),
       )
     : [];
   if (names.length > 1) {
-    const range = createRange(formulaStart, formulaText.length);
-    throw new NotationError('ambiguous_name', range, createEdits(range, names));
+    throw createMisreadingError('ambiguous_name', text, names);
   }
   return names.length === 1 ? findSubstanceByName(names[0], catalog) : null;
 }

@@ -21,6 +21,18 @@ test.each([
   ['SN + CUO -> SNO2 + CU', 'Sn + CuO -> SnO2 + Cu'],
   ['PB^2+ + I- -> PBI2', 'Pb^2+ + I- -> PbI2'],
   ['TsCl + H2O -> TsOH + HCl', 'C7H7SO2Cl + H2O -> C7H7SO2OH + HCl'],
+  ['iPrOH + Na -> iPrONa + H2', '(CH3)2CHOH + Na -> (CH3)2CHONa + H2'],
+  ['tBuOH + K -> tBuOK + H2', '(CH3)3COH + K -> (CH3)3COK + H2'],
+  ['TfOH + KOH -> TfOK + H2O', 'CF3SO2OH + KOH -> CF3SO2OK + H2O'],
+  ['Cu2+ + py -> Cu(py)4^2+', 'Cu2+ + C5H5N -> Cu(C5H5N)4^2+'],
+  ['Fe2+ + phen -> Fe(phen)3^2+', 'Fe2+ + C12H8N2 -> Fe(C12H8N2)3^2+'],
+  ['c-C6H12 + O2 -> CO2 + H2O', 'C6H12 + O2 -> CO2 + H2O'],
+  ['H2O2(I) -> H2O(I) + O2', 'H2O2(l) -> H2O(l) + O2'],
+  ['CaOH2 -> CaO + H2', 'Ca(OH)2 -> CaO + H2'],
+  ['Al2SO43 -> Al2O3 + SO3', 'Al2(SO4)3 -> Al2O3 + SO3'],
+  ['NH42SO4 -> NH3 + H2SO4', '(NH4)2SO4 -> NH3 + H2SO4'],
+  ['Na2CO310H2O -> Na2CO3 + H2O', 'Na2CO3·10H2O -> Na2CO3 + H2O'],
+  ['Na2Zno2 -> Na2O + ZnO', 'Na2ZnO2 -> Na2O + ZnO'],
 ])('%s is refused in favor of %s', (inputText, expected) => {
   expect(getSuggestedTexts(inputText)).toEqual([expected]);
 });
@@ -39,6 +51,8 @@ test.each([
   ['C12H22O11 -> C + H2O', 'C12H22O11 → 12C + 11H2O'],
   ['Ph3 + o2 -> H3po4', 'PH3 + 2O2 → H3PO4'],
   ['Ac2O3 + HCl -> AcCl3 + H2O', 'Ac2O3 + 6HCl → 2AcCl3 + 3H2O'],
+  ['CaC2 + N2 -> CaCN2 + C', 'CaC2 + N2 → CaCN2 + C'],
+  ['{CaOH2} -> CaO + H2', '{CaOH2} → CaO + H2'],
 ])('%s is accepted as %s', (inputText, expected) => {
   expect(getBalancedText(inputText)).toBe(expected);
 });

@@ -1,7 +1,6 @@
-import { findSubstancesByFormula } from '../../catalog/findSubstances';
 import type { Catalog } from '../../catalog/types';
-import { readKnownFormula } from './isKnownFormula';
-import { createEdits, createRange, NotationError } from './NotationError';
+import { isListedAsWritten, readKnownFormula } from './isKnownFormula';
+import { createMisreadingError } from './NotationError';
 import type { Formula, FormulaText } from './types';
 
 /** Cl with I or 1 for its l. The carbon count of C12H22O11 is no such case. */
@@ -9,7 +8,7 @@ const MISTYPED_CHLORINE = /C(?:I|1(?!\d+H))/g;
 
 /** Throws when formula is not listed but would be known with Cl: HCI or MgC12, though not CI4. */
 export function rejectMistypedChlorine(
-  { formulaText, formulaStart }: FormulaText,
+  text: FormulaText,
   formula: Formula,
   catalog: Catalog,
 ): void {
@@ -19,11 +18,7 @@ export function rejectMistypedChlorine(
   }
   const repairedText = plainText.replace(MISTYPED_CHLORINE, 'Cl').replace(/Cl0/g, 'ClO');
   // Having known atoms is not enough: CH3CI has those of iodoethene.
-  const isListedAsTyped = findSubstancesByFormula(formula, catalog).some(
-    substance => substance.formula === plainText,
-  );
-  if (!isListedAsTyped && readKnownFormula(repairedText, catalog)) {
-    const range = createRange(formulaStart, formulaText.length);
-    throw new NotationError('mistyped_chlorine', range, createEdits(range, [repairedText]));
+  if (!isListedAsWritten(formula, catalog) && readKnownFormula(repairedText, catalog)) {
+    throw createMisreadingError('mistyped_chlorine', text, [repairedText]);
   }
 }

@@ -1,8 +1,14 @@
 import type { Catalog } from '../../catalog/types';
 import { chooseReadings, hasSameElements } from './chooseReadings';
-import { createNameError, findAlternatives } from './findAlternatives';
+import { findAlternatives } from './findAlternatives';
 import { isKnownFormula } from './isKnownFormula';
-import { applyEdit, catchNotationError, createRange, NotationError } from './NotationError';
+import {
+  applyEdit,
+  catchNotationError,
+  createMisreadingError,
+  getFormulaRange,
+  NotationError,
+} from './NotationError';
 import type { Term, TermText } from './types';
 
 const MAX_CASE_CORRECTIONS = 4;
@@ -18,11 +24,8 @@ function findRecasedReadings(termTexts: TermText[], catalog: Catalog): Term[][] 
 /** Writes the letter case of terms back into text. Recasing keeps every offset. */
 export function applyRecasing(text: string, terms: Term[]): string {
   return terms.reduce(
-    (recasedText, { text: { formulaStart, formulaText } }) =>
-      applyEdit(recasedText, {
-        ...createRange(formulaStart, formulaText.length),
-        replacement: formulaText,
-      }),
+    (recasedText, { text: termText }) =>
+      applyEdit(recasedText, { ...getFormulaRange(termText), replacement: termText.formulaText }),
     text,
   );
 }
@@ -39,6 +42,21 @@ export function findRecasedTexts(text: string, terms: Term[], catalog: Catalog):
         .filter(recasedText => recasedText !== text);
 }
 
+/** Offers readings, which are at least two letter cases of text. */
+export function createCaseError(text: string, readings: Term[][]): NotationError {
+  const [first, second] = readings;
+  const [{ text: differingText }] = first.filter(
+    (term, index) => term.text.formulaText !== second[index].text.formulaText,
+  );
+  return new NotationError(
+    'ambiguous_case',
+    getFormulaRange(differingText),
+    readings
+      .slice(0, MAX_CASE_CORRECTIONS)
+      .map(terms => ({ start: 0, end: text.length, replacement: applyRecasing(text, terms) })),
+  );
+}
+
 /** "watter" happens to spell WAtTEr, which is no reason to report tungsten on one side only. */
 function rejectMisspelledName(termTexts: TermText[], terms: Term[], catalog: Catalog): void {
   const word = termTexts.find(
@@ -46,7 +64,7 @@ function rejectMisspelledName(termTexts: TermText[], terms: Term[], catalog: Cat
       PLAIN_WORD.test(formulaText) && !isKnownFormula(terms[index].formula, catalog),
   );
   if (word && !hasSameElements(terms)) {
-    throw createNameError(word);
+    throw createMisreadingError('unknown_name', word);
   }
 }
 
@@ -65,14 +83,5 @@ export function repairTerms(
     rejectMisspelledName(termTexts, readings[0], catalog);
     return readings[0];
   }
-  const [differingTerm] = termTexts.filter(
-    (_, index) => readings[0][index].text.formulaText !== readings[1][index].text.formulaText,
-  );
-  throw new NotationError(
-    'ambiguous_case',
-    createRange(differingTerm.formulaStart, differingTerm.formulaText.length),
-    readings
-      .slice(0, MAX_CASE_CORRECTIONS)
-      .map(terms => ({ start: 0, end: text.length, replacement: applyRecasing(text, terms) })),
-  );
+  throw createCaseError(text, readings);
 }

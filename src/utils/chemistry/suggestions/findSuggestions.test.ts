@@ -1,6 +1,4 @@
-import { loadCatalog } from '../../../api/catalog/loadCatalog';
 import { getBalanceError, getSuggestedTexts } from '../../../../test/equationHelpers';
-import { suggestRereading } from './suggestRereading';
 
 test.each([
   ['c6h1206 + 02 = c02 + h20', 'C6H12O6 + O2 = CO2 + H2O'],
@@ -9,6 +7,7 @@ test.each([
   ['C(graphite) -> C(diamond)', 'C(s, graphite) -> C(s, diamond)'],
   ['Zn + HCI -> ZnCl2 + H2', 'Zn + HCl -> ZnCl2 + H2'],
   ['Co2 + H2O -> H2CO3', 'CO2 + H2O -> H2CO3'],
+  ['CaCo3 -> CaO + Co2', 'CaCO3 -> CaO + CO2'],
   ['Ca(OH2 + HCl -> CaCl2 + H2O', 'Ca(OH)2 + HCl -> CaCl2 + H2O'],
   ['H2 O2 -> H2O', 'H2 + O2 -> H2O'],
   ['H 2 + O 2 → H 2 O', 'H2 + O2 → H2O'],
@@ -69,19 +68,25 @@ test('offers the net reaction without a species that is on both sides', () => {
   expect(getSuggestedTexts('H2O2 + MnO2 -> H2O + O2 + MnO2')[0]).toBe('H2O2 → H2O + O2');
 });
 
-test.each([['CUCO3 -> CUO + CO2', 'CuCO3 -> CuO + CO2']])(
-  'offers the usual spelling of %s, which balances as typed',
-  (inputText, suggestedText) => {
-    expect(suggestRereading(inputText, loadCatalog()).inputText).toBe(suggestedText);
-  },
-);
+test.each([
+  [
+    'KMnO4 + H2O2 + H2SO4 -> K2SO4 + MnSO4 + O2 + H2O',
+    '2KMnO4 + 5H2O2 + 3H2SO4 → K2SO4 + 2MnSO4 + 5O2 + 8H2O',
+  ],
+  ['Cr2O7^2- + H2O2 + H+ -> Cr^3+ + O2 + H2O', 'Cr2O7^2- + 3H2O2 + 8H^+ → 2Cr^3+ + 3O2 + 7H2O'],
+  ['PbS + O3 -> PbSO4 + O2', 'PbS + 4O3 → PbSO4 + 4O2'],
+])('first offers the textbook balance of %s', (inputText, expected) => {
+  expect(getBalanceError(inputText).suggestions[0]).toEqual({
+    kind: 'oxygen_release',
+    inputText: expected,
+  });
+});
 
-test.each(['CO + Cl2 -> COCl2', 'BaCO3 + TiO2 + ZrO2 -> BaTi0.9Zr0.1O3 + CO2'])(
-  'offers no other spelling of %s',
-  inputText => {
-    expect(suggestRereading(inputText, loadCatalog())).toBeNull();
-  },
-);
+test('offers no balance by released oxygen when the peroxide is the oxidant', () => {
+  const { suggestions } = getBalanceError('Fe^2+ + H2O2 + H+ -> Fe^3+ + H2O + O2');
+
+  expect(suggestions.map(({ kind }) => kind)).not.toContain('oxygen_release');
+});
 
 test('finds the smallest balance when three reactions combine', () => {
   expect(getSuggestedTexts('N2 + O2 -> NO + NO2 + N2O').pop()).toBe('2N2 + 2O2 → NO + NO2 + N2O');

@@ -1,11 +1,7 @@
 import type { Catalog } from '../../catalog/types';
-import {
-  analyzeEquation,
-  isBalanced,
-  type Analysis,
-  type SolvedEquation,
-} from '../balancing/analyzeEquation';
+import { analyzeEquation, isBalanced, type Analysis } from '../balancing/analyzeEquation';
 import { orientVector } from '../balancing/diagnoseEquation';
+import type { SolvedEquation } from '../balancing/solveEquation';
 import type { Suggestion } from '../equationError';
 import { MAX_EQUATION_LENGTH } from '../limits';
 import { NotationError } from '../parsing/NotationError';

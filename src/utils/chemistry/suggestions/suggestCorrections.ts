@@ -1,7 +1,7 @@
 import { suggestQueries } from '../../catalog/search/suggestQueries';
 import type { Catalog } from '../../catalog/types';
 import { analyzeEquation } from '../balancing/analyzeEquation';
-import { getErrorKind, type Suggestion } from '../equationError';
+import { getErrorKind, type ErrorCause, type Suggestion } from '../equationError';
 import { applyEdit, createEdits, NotationError, type TextEdit } from '../parsing/NotationError';
 import { applyRecasing } from '../parsing/repairTerms';
 import { findRespellings } from './findRespellings';
@@ -9,10 +9,15 @@ import { findRespellings } from './findRespellings';
 const MAX_CORRECTION_COUNT = 4;
 /** Bounds the candidates tried: many for a short text, a few for the longest. */
 const MAX_ANALYZED_LENGTH = 2500;
+const DEFINITE_CAUSES: ErrorCause[] = [
+  'zero_for_oxygen',
+  'missing_punctuation',
+  'group_abbreviation',
+];
 
 /** Whether the error's corrections are readings of the text, rather than guesses. */
 export function hasDefiniteCorrections({ errorCause }: NotationError): boolean {
-  return ['ambiguous', 'zero_for_oxygen'].includes(getErrorKind(errorCause));
+  return getErrorKind(errorCause) === 'ambiguous' || DEFINITE_CAUSES.includes(errorCause);
 }
 
 function findNameCorrections(

@@ -1,5 +1,6 @@
 import type { Catalog } from '../../catalog/types';
-import { analyzeEquation, type SolvedEquation } from '../balancing/analyzeEquation';
+import { analyzeEquation } from '../balancing/analyzeEquation';
+import type { SolvedEquation } from '../balancing/solveEquation';
 import type { Suggestion } from '../equationError';
 import { isKnownFormula } from '../parsing/isKnownFormula';
 import { normalizeText } from '../parsing/normalizeText';
