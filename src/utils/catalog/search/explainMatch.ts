@@ -3,7 +3,7 @@ import { getNameKey, splitNameWords } from '../nameKeys';
 import type { Substance } from '../types';
 import { canMatchInsideWord } from './matchNames';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -1,3 +1,4 @@
+import { ROMAN_NUMERALS } from '../../chemistry/romanNumerals';
 import { splitNameWords } from '../nameKeys';
 import type { Catalog, Substance } from '../types';
 import { scanColumn, type LineMatch } from './scanColumn';
@@ -7,14 +8,14 @@ const PENALTIES = { firstWord: 1, laterWord: 3, insideWord: 12 };
 const SYNONYM_PENALTY_FACTOR = 4;
 /** Shorter text occurs inside unrelated words, as "tin" does in "platinum". */
 const MIN_INFIX_LENGTH = 4;
-const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
+const NUMERAL_WORDS = ROMAN_NUMERALS.map(numeral => numeral.toLowerCase());
 const OXIDATION_STATE = / (?:i{1,3}|iv|vi{0,3})(?= )/g;
 /** The letters and numbers of C8H10 or B12 count only in their order. */
 const COMPACT_CODE = /^\S*[A-Za-z][\d₀-₉]\S*$/;
 const ENDS_INSIDE_WORD = /[^)\]]$/;
 
 function isNumeral(word: string): boolean {
-  return ROMAN_NUMERALS.includes(word) || Number.isInteger(Number(word));
+  return NUMERAL_WORDS.includes(word) || Number.isInteger(Number(word));
 }
 
 export function canMatchInsideWord(word: string): boolean {
@@ -28,13 +29,13 @@ function listWordVariants(words: string[]): string[][] {
     return [words];
   }
   const numeral = words[numeralIndex];
-  const romanNumeral = ROMAN_NUMERALS[Number(numeral) - 1];
+  const romanNumeral = NUMERAL_WORDS[Number(numeral) - 1];
   const replaceNumeral = (replacement: string[]): string[] =>
     words.flatMap((word, index) => (index === numeralIndex ? replacement : word));
   if (romanNumeral) {
     return [words, replaceNumeral([romanNumeral])];
   }
-  return ROMAN_NUMERALS.includes(numeral) ? [words, replaceNumeral([])] : [words];
+  return NUMERAL_WORDS.includes(numeral) ? [words, replaceNumeral([])] : [words];
 }
 
 function findLines(

@@ -1,34 +1,15 @@
 import { findFormulaReadings } from '../../chemistry/parsing/parseFormula';
-import { listPunctuatedSpellings } from '../../chemistry/parsing/rejectMissingPunctuation';
+import { listPunctuatedSpellings } from '../../chemistry/parsing/listPunctuatedSpellings';
 import { findSubstancesByFormula } from '../findSubstances';
 import { splitNameWords } from '../nameKeys';
 import type { Catalog, Substance } from '../types';
+import { isWithinEdits } from './isWithinEdits';
 import { matchNames } from './matchNames';
 
 export const MIN_CORRECTED_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const MAX_WORD_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 3;
-
-/** An edit inserts, deletes or replaces a letter, or swaps two neighbors. */
-function isWithinEdits(left: string, right: string, editCount: number): boolean {
-  if (editCount === 0 || left === right) {
-    return left === right;
-  }
-  if (Math.abs(left.length - right.length) > editCount) {
-    return false;
-  }
-  let index = 0;
-  while (left[index] === right[index]) {
-    index++;
-  }
-  const matchesAfter = (leftLength: number, rightLength: number): boolean =>
-    isWithinEdits(left.slice(index + leftLength), right.slice(index + rightLength), editCount - 1);
-  const isSwap = left[index] === right[index + 1] && left[index + 1] === right[index];
-  return (
-    matchesAfter(1, 1) || matchesAfter(1, 0) || matchesAfter(0, 1) || (isSwap && matchesAfter(2, 2))
-  );
-}
 
 /** The known words nearest to word, or word itself when it is known or nothing is near. */
 function findNearWords(word: string, wordsByLength: string[][]): string[] {

@@ -6,7 +6,7 @@ import { CHARGE_LABEL } from './buildMatrix';
 import { findNullSpace } from './findNullSpace';
 import type { SolvedEquation } from './solveEquation';
 
-export interface Diagnosis {
+interface Diagnosis {
   cause: ErrorCause;
   subjects: string[];
   /** The first term at fault, if the cause has one. */

@@ -40,3 +40,7 @@ test.each([
 ])('keeps the letter case of %s', balancedText => {
   expect(getBalancedText(balancedText)).toBe(balancedText);
 });
+
+test('questions a recased formula as it would a typed one', () => {
+  expect(getBalanceError('NoD -> NoD(g)').cause).toBe('acronym');
+});

@@ -4,6 +4,7 @@ import { isMonatomic } from '../parsing/commonIons';
 import { isKnownFormula, isListedAsWritten } from '../parsing/isKnownFormula';
 import { isLiteralFormula } from '../parsing/literalFormula';
 import { readRecasedTerms } from '../parsing/readTerm';
+import { rejectMisreadTerms } from '../parsing/rejectMisreading';
 import { createCaseError } from '../parsing/repairTerms';
 import type { Formula, Term } from '../parsing/types';
 import { solveEquation, type SolvedEquation } from './solveEquation';
@@ -13,21 +14,20 @@ const DOUBTFUL_CASE = new RegExp(
   [
     'BI|C[DU]|DY|IN|N[BDI]|P[BDTU]|S[BIN]|T[BCHI]|YB', // CUSO4
     String.raw`^\[?(?:C[OS]|H[FO]|OS|SC)(?!2?$)`, // COSO4, but not CO2
-    'Bh|C[fnos]|H[fos]|N[hop]|Os|Po|Sc', // AgNo3
+    String.raw`Cn|H[fs]|N[ho]|Po|C[os](?:[23]?(?:$|[)^·]))`, // AgNo3, CaCo3
   ].join('|'),
 );
+/** Bounds the search. The formulas that it can recognize are shorter. */
+const MAX_RECASED_LENGTH = 40;
 const UPPER_CASE_COMPLEX = /^\[?(?:C[DOU]|NI|P[BDT]|SN)\(.*\^/;
 /** From here on, no element has been made in a weighable amount. */
 const FERMIUM_ATOMIC_NUMBER = 100;
-
-function isDoubtful({ formula }: Term, catalog: Catalog): boolean {
-  return DOUBTFUL_CASE.test(formula.formula) && !isListedAsWritten(formula, catalog);
-}
 
 function listAlternatives(term: Term, catalog: Catalog): Term[] {
   const { text, formula, namedSubstanceId } = term;
   const isSettled =
     namedSubstanceId !== null ||
+    formula.formula.length > MAX_RECASED_LENGTH ||
     isLiteralFormula(formula.formula) ||
     (/[a-z]/.test(text.formulaText) &&
       formula.atoms.length > 1 &&
@@ -49,6 +49,15 @@ function isMoreUsual(formula: Formula, typedFormula: Formula, catalog: Catalog):
     (isListedAsWritten(formula, catalog) && !isListedAsWritten(typedFormula, catalog)) ||
     (hasUnweighableElement(typedFormula) && !hasUnweighableElement(formula)) ||
     (UPPER_CASE_COMPLEX.test(typedFormula.formula) && !UPPER_CASE_COMPLEX.test(formula.formula))
+  );
+}
+
+function isDoubtful(term: Term, catalog: Catalog): boolean {
+  const { formula } = term;
+  return (
+    DOUBTFUL_CASE.test(formula.formula) &&
+    !isListedAsWritten(formula, catalog) &&
+    listAlternatives(term, catalog).some(other => isMoreUsual(other.formula, formula, catalog))
   );
 }
 
@@ -79,5 +88,6 @@ export function repairLetterCase(
       repairs.map(repair => repair.terms),
     );
   }
+  repairs.forEach(repair => rejectMisreadTerms(repair.terms, catalog));
   return repairs[0] ?? equation;
 }

@@ -1,4 +1,5 @@
 import type { Catalog } from '../../catalog/types';
+import { getSum } from '../getSum';
 import type { Side } from '../types';
 import { isKnownFormula } from './isKnownFormula';
 import type { Formula, Term } from './types';
@@ -40,7 +41,7 @@ export function hasSameElements(terms: Term[]): boolean {
 }
 
 function keepBestReadings(readings: Option[][]): Term[][] {
-  const scores = readings.map(reading => reading.reduce((sum, { score }) => sum + score, 0));
+  const scores = readings.map(reading => getSum(reading.map(({ score }) => score)));
   const bestScore = Math.max(...scores);
   return readings.filter((_, index) => scores[index] === bestScore);
 }

@@ -24,18 +24,20 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/(?<=\(|^)phen(?=\)|$)/g, 'C12H8N2'],
   [/(?<=\(|^H?)acac(?=\)|-?$)/g, 'C5H7O2'],
 ];
-const ANY_ABBREVIATION = new RegExp(ABBREVIATIONS.map(([pattern]) => pattern.source).join('|'));
+/** Every match above has one of these, which are much faster to rule out. */
+const ANY_ABBREVIATION = /A[cm]|T[fs]|P[hr]|B[nu]|Me|Et|Cp|en|py|acac|P$/;
 
 /** "Et3N" gives "(C2H5)3N". Returns null when formulaText has no abbreviation. */
 export function expandAbbreviations(formulaText: string): string | null {
   if (!ANY_ABBREVIATION.test(formulaText)) {
     return null;
   }
-  return ABBREVIATIONS.reduce(
+  const expandedText = ABBREVIATIONS.reduce(
     (text, [pattern, atoms]) =>
       text.replace(pattern, (match: string, index: number) =>
         /\d/.test(text.charAt(index + match.length)) ? `(${atoms})` : atoms,
       ),
     formulaText,
   );
+  return expandedText === formulaText ? null : expandedText;
 }

@@ -35,7 +35,7 @@ const SPACED_SINGLE_BOND = / *- *(?=[A-Z([])/y;
 const ORGANIC_START = /^\(?(?:[CH](?![a-z])|Cl|Br)/;
 const ROMAN_NUMERAL = /\((?:I{1,3}|IV|VI{0,3})\)(?!\d)/y;
 
-function skip(scanner: Scanner, pattern: RegExp): string {
+function skipMatch(scanner: Scanner, pattern: RegExp): string {
   const match = matchAt(pattern, scanner.text, scanner.index);
   scanner.index += match.length;
   return match;
@@ -46,7 +46,7 @@ function parseNumber(scanner: Scanner, pattern: RegExp): Count {
   if (!isDigit(text.charAt(index))) {
     return 1;
   }
-  const digits = skip(scanner, pattern);
+  const digits = skipMatch(scanner, pattern);
   if (digits[0] === '0' && digits[1] !== '.' && digits[1] !== ',') {
     throw createFormulaError(text, index, offset);
   }
@@ -93,10 +93,10 @@ function parseGroup(scanner: Scanner, depth: number): void {
   rejectOxidationState(scanner);
   const firstAtomIndex = scanner.atoms.length;
   scanner.index++;
-  skip(scanner, SPACES);
+  skipMatch(scanner, SPACES);
   parseParts(scanner, depth + 1);
   const contentEnd = scanner.index;
-  skip(scanner, SPACES);
+  skipMatch(scanner, SPACES);
   if (text[scanner.index] !== CLOSING_BRACKETS[text[openingIndex]]) {
     throw createFormulaError(text, contentEnd, offset);
   }
@@ -110,7 +110,8 @@ function isUnitStart(character: string): boolean {
 
 function skipBond(scanner: Scanner): boolean {
   return Boolean(
-    skip(scanner, BOND) || (ORGANIC_START.test(scanner.text) && skip(scanner, SPACED_SINGLE_BOND)),
+    skipMatch(scanner, BOND) ||
+    (ORGANIC_START.test(scanner.text) && skipMatch(scanner, SPACED_SINGLE_BOND)),
   );
 }
 
@@ -130,10 +131,10 @@ function parseUnits(scanner: Scanner, depth: number): void {
 
 function parseParts(scanner: Scanner, depth: number): void {
   parseUnits(scanner, depth);
-  while (scanner.index < scanner.text.length && skip(scanner, HYDRATE_DOT)) {
+  while (scanner.index < scanner.text.length && skipMatch(scanner, HYDRATE_DOT)) {
     const firstAtomIndex = scanner.atoms.length;
     const multiplier = parseNumber(scanner, MULTIPLIER);
-    skip(scanner, SPACES);
+    skipMatch(scanner, SPACES);
     parseUnits(scanner, depth);
     multiplyAtoms(scanner, firstAtomIndex, multiplier);
   }

@@ -2,7 +2,7 @@ import type { Catalog } from '../../catalog/types';
 import type { Side, SourceRange } from '../types';
 import { catchNotationError, NotationError } from './NotationError';
 import { readTypedTerm } from './readTerm';
-import { rejectMisreading } from './rejectMisreading';
+import { rejectMisreadTerms } from './rejectMisreading';
 import { repairTerms } from './repairTerms';
 import { splitEquation } from './splitEquation';
 import { splitTerm } from './splitTerm';
@@ -14,11 +14,7 @@ function readTerms(text: string, termTexts: TermText[], catalog: Catalog): Term[
   );
   const terms =
     asTyped instanceof NotationError ? repairTerms(text, termTexts, asTyped, catalog) : asTyped;
-  for (const { text: termText, formula, namedSubstanceId } of terms) {
-    if (namedSubstanceId === null) {
-      rejectMisreading(termText, formula, catalog);
-    }
-  }
+  rejectMisreadTerms(terms, catalog);
   return terms;
 }
 

@@ -15,7 +15,7 @@ import { splitStateLabel } from './splitStateLabel';
 import { toFailure } from './toFailure';
 import type { Formula } from './types';
 
-export type FormulaResult = { ok: true; formula: ParsedFormula } | Failure;
+type FormulaResult = { ok: true; formula: ParsedFormula } | Failure;
 
 const WORD = /^[a-z]{3,}$/i;
 

@@ -8,6 +8,7 @@ test.each([
   ['NADP+ + H2 -> NADPH + H+', 'NADP'],
   ['FAD + H2 -> FADH2', 'FAD'],
   ['UTP + H2O -> UDP + H3PO4', 'UTP'],
+  ['utp + h2o -> udp + h3po4', 'utp'],
   ['Ca2+ + EDTA4- -> CaEDTA2-', 'EDTA'],
   ['BH3·THF -> B2H6 + THF', 'THF'],
   ['Hb + O2 -> HbO2', 'Hb'],
@@ -29,6 +30,13 @@ test.each(['H2O + D2O → 2HDO', 'DCN + KOD → KCN + D2O', '2Na + D2 → 2NaD',
     expect(getBalancedText(balancedText)).toBe(balancedText);
   },
 );
+
+test.each([
+  ['cfcl3 + hf -> cf2cl2 + hcl', 'CFCl3 + HF → CF2Cl2 + HCl'],
+  ['CDS + O2 -> CDO + SO2', '2CdS + 3O2 → 2CdO + 2SO2'],
+])('finds no acronym in %s', (inputText, expected) => {
+  expect(getBalancedText(inputText)).toBe(expected);
+});
 
 test.each(['NAD+', 'NADH', 'nadph', 'DTT', 'PVC', 'DNA', 'HATU', 'HOBt', 'Pd(PPh3)4', 'gasoline'])(
   'gives no molar mass for the letters of %s',

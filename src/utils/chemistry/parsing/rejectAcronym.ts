@@ -10,7 +10,12 @@ import type { FormulaText } from './types';
 const WORD_START = String.raw`(?<![A-Za-z]\d*)`;
 /** Acronyms that the rule for D and T misses: they lack both, or pass for a hydride, as NAD does. */
 const LISTED_ACRONYM = new RegExp(
-  `${WORD_START}(?:NADP?H?|FADH|FMNH?|[DR]NA|BOC|CFC|N[BH]S|PC[BC]|PV[CP]|Hb(?=O2|CO|$))(?![a-z])|E[DG]TA`,
+  [
+    `${WORD_START}(?:NADP?H?|FADH|FMNH?)(?![A-Za-z])`,
+    String.raw`${WORD_START}(?:[DR]NA|BOC|CFC|N[BH]S|PC[BC]|PV[CP])(?![A-Za-z\d])`,
+    '^Hb(?=O2|CO|$)',
+    'E[DG]TA',
+  ].join('|'),
 );
 const ISOTOPE_LETTERS = new RegExp(String.raw`${WORD_START}(?=[A-Z]*[DT])[A-Z]{3,5}(?![A-Za-z\d])`);
 const ISOTOPE_SYMBOL = /[DT](?![a-z])/g;

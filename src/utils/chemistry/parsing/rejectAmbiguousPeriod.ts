@@ -1,6 +1,6 @@
 import type { Catalog } from '../../catalog/types';
 import { readKnownFormula } from './isKnownFormula';
-import { createEdits, createRange, NotationError } from './NotationError';
+import { createEdits, createRange, getFormulaRange, NotationError } from './NotationError';
 import type { Formula, FormulaText } from './types';
 
 /** The text before the period, then the digits and the text after it. */
@@ -13,7 +13,7 @@ function isKnownCompound(text: string, catalog: Catalog): boolean {
 
 /** Throws when a decimal point could also join two known compounds, as in Al2O3.2SiO2. */
 export function rejectAmbiguousPeriod(
-  { formulaText, formulaStart }: FormulaText,
+  text: FormulaText,
   { formula }: Formula,
   catalog: Catalog,
 ): void {
@@ -29,11 +29,11 @@ export function rejectAmbiguousPeriod(
         reading =>
           formula.slice(0, match.index) + reading + formula.slice(match.index + matchedText.length),
       );
-      const periodIndex = formulaText.search(new RegExp(String.raw`(?<=\d)\.${digits}`));
+      const periodIndex = text.formulaText.search(new RegExp(String.raw`(?<=\d)\.${digits}`));
       throw new NotationError(
         'ambiguous_period',
-        createRange(formulaStart + periodIndex),
-        createEdits(createRange(formulaStart, formulaText.length), readings),
+        createRange(text.formulaStart + periodIndex),
+        createEdits(getFormulaRange(text), readings),
       );
     }
   }

@@ -1,4 +1,4 @@
-export interface ChargeSplit {
+interface ChargeSplit {
   /** The formula text before the charge. */
   atomsText: string;
   charge: number;

@@ -4,7 +4,7 @@ import { findFreeColumn } from './findElementaryReactions';
 const MAX_CANDIDATE_COUNT = 4000;
 const TOLERANCE = 1e-9;
 
-export interface SmallestBalance {
+interface SmallestBalance {
   /** Null when the search found none. */
   coefficients: bigint[] | null;
   /** False when the search stopped at its bound, so a smaller balance may exist. */

@@ -13,7 +13,7 @@ function hasOnlyKnownFormulas({ terms }: SolvedEquation, catalog: Catalog): bool
 }
 
 /**
- * CUCO3 -> CUO + CO2 balances as typed, with uranium. Returns the near spelling in which every
+ * CS(s) -> CS(g) balances as typed, and may be meant so. Returns the near spelling in which every
  * species is a known one, when the typed one has unknown species.
  */
 export function suggestRereading(inputText: string, catalog: Catalog): Suggestion | null {
