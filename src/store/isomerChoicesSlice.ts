@@ -3,7 +3,7 @@ import type { TypedSpecies } from '../utils/catalog';
 import { sessionReset } from './sessionReset';
 
 /** The chosen substance's id by species key. A choice holds for every equation of the session. */
-export type IsomerChoices = Record<string, string | undefined>;
+type IsomerChoices = Record<string, string | undefined>;
 
 const initialState: IsomerChoices = {};
 

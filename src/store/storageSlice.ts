@@ -8,7 +8,7 @@ import { REHYDRATE } from 'redux-persist';
 
 export type PersistedKey = 'favorites' | 'settings' | 'recents';
 export type LoadFailure = 'read_failed' | 'newer_format';
-export type LoadStatus = 'loading' | 'loaded' | LoadFailure;
+type LoadStatus = 'loading' | 'loaded' | LoadFailure;
 
 interface StorageState {
   loadStatuses: Record<PersistedKey, LoadStatus>;

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   /** A button that dispatches action and dismisses the toast. */
   button?: { label: string; action: UnknownAction };

@@ -19,7 +19,7 @@ interface ElementRow {
   discoveryYear: number | null;
 }
 
-export interface PhaseTransitionRow {
+interface PhaseTransitionRow {
   allotrope: string | null;
   meltingPointK: number | null;
   boilingPointK: number | null;

@@ -5,7 +5,7 @@ import { listSaltFormulas } from './listSaltFormulas';
 import { appendWater, splitHydrateName } from './numerals';
 import { parseSaltName } from './parseSaltName';
 
-export interface DerivedFormulas {
+interface DerivedFormulas {
   /** Every formula that the name can stand for, the most likely first. */
   candidates: string[];
   /** The formula that the name fixes without further evidence. */

@@ -4,7 +4,7 @@ import type { NameTerm, SaltName } from './parseSaltName';
 
 type CountedIon = Ion & { count: number };
 
-export interface SaltFormulas {
+interface SaltFormulas {
   /** Charge-neutral and in lowest terms, smallest first. */
   neutral: string[];
   /** Any other ratio of a binary compound or a carbonyl, as in Fe3O4, N2O4 or CaB6. */

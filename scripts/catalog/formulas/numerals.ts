@@ -1,3 +1,5 @@
+import { ROMAN_NUMERALS } from '../../../src/utils/chemistry/romanNumerals';
+
 /** The prefix for a count is at index count - 1. */
 export const MULTIPLYING_PREFIXES = [
   ...'mono di tri tetra penta hexa hepta octa nona deca undeca dodeca'.split(' '),
@@ -15,14 +17,13 @@ const FRACTIONAL_PREFIXES: Record<string, number> = {
 const HYDRATE_PATTERN = new RegExp(
   `^(.+?),? (${Object.keys(FRACTIONAL_PREFIXES).join('|')}|${PREFIX_PATTERN})hydrate$`,
 );
-const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 
 export function parsePrefix(prefix: string | undefined): number | undefined {
   return prefix ? MULTIPLYING_PREFIXES.indexOf(prefix) + 1 : undefined;
 }
 
 export function parseRomanNumeral(numeral: string): number {
-  return ROMAN_NUMERALS.indexOf(numeral) + 1;
+  return ROMAN_NUMERALS.indexOf(numeral.toUpperCase()) + 1;
 }
 
 export function splitHydrateName(name: string): { anhydrousName: string; waterCount: number } {

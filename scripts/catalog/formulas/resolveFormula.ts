@@ -11,7 +11,7 @@ import { findStructureFault } from './findStructureFault';
 import { getStructureFormula } from './getStructureFormula';
 import { formatCount } from './numerals';
 
-export type FormulaResolution = { formula: AnalyzedFormula } | { dropReason: string };
+type FormulaResolution = { formula: AnalyzedFormula } | { dropReason: string };
 
 /** The handbook's molar mass, which its molar volumes and gas densities were computed from. */
 function getHandbookMolarMass({ crcInorganic, molarVolume }: SourceRecord): number | null {

@@ -65,7 +65,7 @@ function groupWordsByLength(namesBySubstance: string[][][]): string[][] {
   );
 }
 
-function getHillFormula({ formula }: Substance, catalog: Catalog): string {
+function readHillFormula({ formula }: Substance, catalog: Catalog): string {
   const analyzedFormula = analyzeFormula(formula, catalog);
   if (!analyzedFormula) {
     throw new Error(`formula "${formula}" does not parse`);
@@ -88,7 +88,7 @@ export function buildSubstanceIndex(
     [name, ...synonyms].map(splitNameWords),
   );
   const hillFormulas = substances.map(substance =>
-    getHillFormula(substance, createElementCatalog(elements)),
+    readHillFormula(substance, createElementCatalog(elements)),
   );
   return {
     names: buildColumn(namesBySubstance),

@@ -8,7 +8,7 @@ const MAX_SYNONYM_LENGTH = 45;
 const LABEL_PATTERN = / [([](?![^)]*β,)[^ ]+( form)?[)\]]$/;
 
 /** Equal for names that differ only in case, spacing or punctuation, but not in a rotation sign. */
-export function getNameKey(name: string): string {
+export function getUniquenessKey(name: string): string {
   return name
     .toLowerCase()
     .replace('(-)', 'minus')
@@ -37,8 +37,8 @@ function removeNeedlessLabels(drafts: Draft[]): Draft[] {
 export function assignNames(drafts: Draft[], reportDrop: ReportDrop): Draft[] {
   const takenKeys = new Set<string>();
   const claimName = (name: string): boolean => {
-    const isFree = !takenKeys.has(getNameKey(name));
-    takenKeys.add(getNameKey(name));
+    const isFree = !takenKeys.has(getUniquenessKey(name));
+    takenKeys.add(getUniquenessKey(name));
     return isFree;
   };
   const namedDrafts = removeNeedlessLabels(drafts).filter(draft => {

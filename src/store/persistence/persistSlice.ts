@@ -11,7 +11,7 @@ export interface PersistenceEvents {
   onChanged(): void;
 }
 
-export interface PersistedSlice<State> {
+interface PersistedSlice<State> {
   reducer: Reducer<State>;
   /** Reads again if the last read failed. */
   retryLoad(): void;

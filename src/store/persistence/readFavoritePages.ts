@@ -4,7 +4,7 @@ import type { Favorite } from '../favorite';
 import { favoriteSchema } from './schemas';
 import { parseDocument, parseEntries } from './storedDocument';
 
-export interface StoredPage {
+interface StoredPage {
   entries: Favorite[];
   /** The stored text, when it holds anything that entries lacks. */
   damagedText: string | null;

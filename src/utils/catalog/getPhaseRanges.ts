@@ -2,7 +2,7 @@ import type { Phase, PhysicalProperties } from './types';
 
 export const ROOM_TEMPERATURE_C = 25;
 
-export interface PhaseRanges {
+interface PhaseRanges {
   /** From cold to hot. */
   phases: (Phase | 'decomposed')[];
   /** The temperature between each phase and the next. */

@@ -2,7 +2,7 @@ import type { Catalog } from '../catalog/types';
 import { getSymbolTable } from './getSymbolTable';
 import type { ParsedFormula } from './types';
 
-export interface MassShare {
+interface MassShare {
   symbol: string;
   name: string;
   massPercent: number;

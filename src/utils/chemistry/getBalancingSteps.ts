@@ -9,7 +9,7 @@ export interface ConservationEquation {
   counts: number[];
 }
 
-export interface Deduction {
+interface Deduction {
   speciesIndex: number;
   /** The equation that leaves this unknown alone, or null when several are solved together. */
   label: string | null;

@@ -44,7 +44,10 @@ function formatConservation({ species }: BalancedEquation, steps: BalancingSteps
   };
 }
 
-function formatSolution({ hasOtherBalances }: BalancedEquation, steps: BalancingSteps): WorkedStep {
+function formatRatioStep(
+  { hasOtherBalances }: BalancedEquation,
+  steps: BalancingSteps,
+): WorkedStep {
   const { startIndex, deductions, values } = steps;
   const jointSource = hasOtherBalances ? 'From your coefficients' : 'Solving the rest together';
   return {
@@ -81,7 +84,7 @@ export function formatBalancingSteps(
   return [
     formatUnknowns(equation),
     formatConservation(equation, steps),
-    formatSolution(equation, steps),
+    formatRatioStep(equation, steps),
     formatScaling(equation, steps),
   ];
 }

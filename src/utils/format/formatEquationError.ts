@@ -8,7 +8,7 @@ import {
 import { formatList } from './formatList';
 import { typesetFormula } from './typesetFormula';
 
-export interface ErrorMessage {
+interface ErrorMessage {
   title: string;
   explanation: string;
 }

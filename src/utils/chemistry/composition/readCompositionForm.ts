@@ -21,7 +21,7 @@ export interface CompositionDraft {
 
 export type ElementError = 'unknown_element' | 'repeated_element';
 
-export interface CompositionForm {
+interface CompositionForm {
   /** In the order of the rows. */
   elementErrors: (ElementError | null)[];
   /** Of the valid rows. */

@@ -8,7 +8,7 @@ export interface Dilution {
 
 export type DilutionRefusal = 'concentration_rises' | 'volume_falls';
 
-export type DilutionResult =
+type DilutionResult =
   | { ok: true; dilution: Dilution; dilutionFactor: number }
   | { ok: false; refusal: DilutionRefusal };
 

@@ -21,7 +21,7 @@ export interface Amounts {
   volumeL: number | null;
 }
 
-export type VolumeBasis = 'concentration' | 'molarVolume' | 'density';
+type VolumeBasis = 'concentration' | 'molarVolume' | 'density';
 
 /** Returns the property that links the material's volume to its moles, or null if none does. */
 export function getVolumeBasis(material: Material): VolumeBasis | null {

@@ -1,4 +1,5 @@
 import { computeAmounts, convertToMoles } from './amounts';
+import { isMeasured } from './isMeasured';
 import type { StoichiometryError, StoichiometryRequest, StoichiometryRow } from './types';
 import { MAX_MASS_G } from './units';
 
@@ -44,11 +45,6 @@ function findRowError(
     }
   }
   return null;
-}
-
-/** True when the row's amount stands by itself, unlike an amount in equivalents. */
-export function isMeasured(row: StoichiometryRow): boolean {
-  return row.amount !== undefined && row.amount.unit !== 'equiv';
 }
 
 export function findRequestError(request: StoichiometryRequest): StoichiometryError | null {

@@ -17,9 +17,9 @@ export type NumberError =
   | { kind: 'too_large'; maximum: number; unit: string }
   | { kind: 'ambiguous_comma'; groupedText: string; decimalText: string };
 
-export type NumberResult = { ok: true; value: number } | { ok: false; error: NumberError };
+type NumberResult = { ok: true; value: number } | { ok: false; error: NumberError };
 
-function normalizeText(text: string): string {
+function normalizeNumberText(text: string): string {
   return (
     text
       // NFKC would turn 10⁵ into 105, and 1½ into 11⁄2.
@@ -81,14 +81,14 @@ function getMaximum(unit: string): number {
  * "1.234 × 10⁻⁵". The text may end in the field's unit, which also sets the maximum.
  */
 export function parseSignedNumber(text: string, unit = ''): NumberResult {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeNumberText(text);
   if (normalizedText === '') {
     return { ok: false, error: { kind: 'empty' } };
   }
   if (normalizedText.length > MAX_TEXT_LENGTH) {
     return { ok: false, error: { kind: 'not_a_number' } };
   }
-  const unitSuffix = normalizeText(unit);
+  const unitSuffix = normalizeNumberText(unit);
   const suffixLength = normalizedText.endsWith(unitSuffix) ? unitSuffix.length : 0;
   const numberText = normalizedText.slice(0, normalizedText.length - suffixLength).trim();
   const result = readNumber(numberText);

@@ -7,7 +7,7 @@ export const VOLUME_UNITS = ['mL', 'L', 'µL'] as const;
 export const CONCENTRATION_UNITS = ['mol/L', 'mmol/L', 'µmol/L'] as const;
 
 export type MassUnit = (typeof MASS_UNITS)[number];
-export type MoleUnit = (typeof MOLE_UNITS)[number];
+type MoleUnit = (typeof MOLE_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export type ConcentrationUnit = (typeof CONCENTRATION_UNITS)[number];
 

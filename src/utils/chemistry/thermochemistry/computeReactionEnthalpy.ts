@@ -15,7 +15,7 @@ export interface ReactionEnthalpy {
   species: FormationValues[];
 }
 
-export type MissingSpecies = MissingDataCause & { speciesIndex: number };
+type MissingSpecies = MissingDataCause & { speciesIndex: number };
 
 export type ReactionEnthalpyResult =
   ({ ok: true } & ReactionEnthalpy) | { ok: false; missingSpecies: MissingSpecies[] };

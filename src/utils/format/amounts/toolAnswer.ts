@@ -2,7 +2,7 @@ import type { BaseUnit } from '../../chemistry/stoichiometry/units';
 import { formatQuantity, scaleForDisplay } from '../formatQuantity';
 import { bracketDivisors, type WorkedStep } from '../workedStep';
 
-export interface NamedValue {
+interface NamedValue {
   name: string;
   value: string;
 }

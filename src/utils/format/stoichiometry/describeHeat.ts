@@ -4,7 +4,7 @@ import { formatEquation } from '../formatEquation';
 import { formatQuantity } from '../formatQuantity';
 import { typesetFormula } from '../typesetFormula';
 
-export interface HeatDescription {
+interface HeatDescription {
   /** "Heat released" or "Heat absorbed". */
   name: string;
   /** The magnitude, for the amounts that react. */

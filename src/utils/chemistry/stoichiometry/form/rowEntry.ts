@@ -11,7 +11,7 @@ export interface FieldEntry<Unit extends string = string> {
   unit: Unit;
 }
 
-export interface RowFields {
+interface RowFields {
   amount: FieldEntry<RowUnit>;
   concentration: FieldEntry<ConcentrationUnit>;
   solutionVolume: FieldEntry<VolumeUnit>;

@@ -3,8 +3,8 @@ import {
   type ReactionEnthalpyResult,
 } from '../../thermochemistry/computeReactionEnthalpy';
 import { computeStoichiometry } from '../computeStoichiometry';
-import { isMeasured } from '../findRequestError';
 import type { GasConditions } from '../gasConditions';
+import { isMeasured } from '../isMeasured';
 import type { ResultRow, Stoichiometry, StoichiometryError, StoichiometryRow } from '../types';
 import type { FormRow } from './getRowProperties';
 import type { ConditionsResult } from './readCustomConditions';
