@@ -86,7 +86,7 @@ describe('a result', () => {
       'H was 4 on the left and 2 on the right. O was 2 on the left and 1 on the right.',
     ],
     ['NO + O3 -> NO2 + O2', 'Balanced as written; other balances exist'],
-    ['CUCO3 -> CUO + CO2', 'Check the element symbols'],
+    ['CS(s) -> CS(g)', 'Check the element symbols'],
     ['CH4 + O2 -> CO2 + H2O', 'Combustion'],
   ])('comments on %s', async (inputText, comment) => {
     await submitEquation(inputText);

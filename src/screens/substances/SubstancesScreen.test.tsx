@@ -110,6 +110,13 @@ test('offers the molar mass of a formula that only starts listed ones', async ()
   expect(screen.getByRole('button', { name: /^Molar mass of Ca3: 120.2 g\/mol/ })).toBeVisible();
 });
 
+test.each(['CACO3', 'CaCo3', 'CUSO4'])('offers no molar mass for %s as typed', async query => {
+  await search(query);
+
+  expect(screen.getByText(/substances? found$/)).toHaveTextContent(/^\d/);
+  expect(screen.queryByRole('button', { name: /^Molar mass of/ })).toBeNull();
+});
+
 test('keeps the search on return from a detail', async () => {
   await search('caffeine');
   await pressButton(/^Caffeine,/);

@@ -9,7 +9,7 @@ const INPUT_TEXTS = {
   'ionic-result': 'Cu(s) + Ag+(aq) -> Cu2+(aq) + Ag(s)',
   'wrong-coefficients': '2Fe + 3O2 -> 2Fe2O3',
   'as-written': 'C7H6O3 + C4H6O3 -> C9H8O4 + C2H4O2',
-  'doubtful-case': 'CUCO3 -> CUO + CO2',
+  'doubtful-case': 'CS(s) -> CS(g)',
   'error-empty': '',
   'error-unknown-element': 'Na + Xq2 -> NaXq',
   'error-parenthesis': 'Ca(OH2 + HCl -> CaCl2 + H2O',

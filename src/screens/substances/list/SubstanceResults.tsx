@@ -8,7 +8,7 @@ import {
 } from '../../../utils/catalog';
 import { MAX_RESULT_COUNT, MIN_QUERY_LENGTH } from '../../../utils/catalog/search/searchSubstances';
 import type { Catalog } from '../../../utils/catalog/types';
-import { parseFormula } from '../../../utils/chemistry';
+import { findFormulaReadings, parseFormula } from '../../../utils/chemistry';
 import type { ParsedFormula } from '../../../utils/chemistry/types';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -20,12 +20,16 @@ interface SubstanceResultsProps extends NoResultsProps {
   browseHeader?: ReactElement;
 }
 
-/** Such as C2H5, which starts listed formulas without being one. THF is not meant as a formula. */
+function isListedInAnyCase(query: string, catalog: Catalog): boolean {
+  return findFormulaReadings(query, catalog).some(
+    formula => findSubstancesByFormula(formula, catalog).length > 0,
+  );
+}
+
+/** Such as C2H5, which starts listed formulas without being one. Not THF or CUSO4. */
 function findUnlistedFormula(query: string, catalog: Catalog): ParsedFormula | null {
   const result = parseFormula(query, catalog);
-  return result.ok &&
-    findSubstancesByFormula(result.formula, catalog).length === 0 &&
-    !findSubstanceByName(query, catalog)
+  return result.ok && !isListedInAnyCase(query, catalog) && !findSubstanceByName(query, catalog)
     ? result.formula
     : null;
 }

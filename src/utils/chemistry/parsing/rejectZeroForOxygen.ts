@@ -37,14 +37,14 @@ export function rejectZeroForOxygen(
   catalog: Catalog,
 ): void {
   const plainText = formula.formula;
-  if (!plainText.includes('0')) {
+  if (!plainText.includes('0') || isKnownFormula(formula, catalog)) {
     return;
   }
   const repairedText = plainText
     .split('·')
     .map(part => repairPart(part, catalog))
     .join('·');
-  if (repairedText === plainText || isKnownFormula(formula, catalog)) {
+  if (repairedText === plainText) {
     return;
   }
   // The plain form has the same zeros as the typed text, though not at the same offsets.
