@@ -7,7 +7,7 @@ export function copyText(text: string): AppThunk<Promise<void>> {
       await services.clipboard.copyText(text);
       dispatch(toastShown({ message: 'Copied' }));
     } catch {
-      dispatch(toastShown({ message: 'Could not copy' }));
+      dispatch(toastShown({ message: 'Could not copy', isError: true }));
     }
   };
 }
@@ -17,7 +17,7 @@ export function shareText(text: string): AppThunk<Promise<void>> {
     try {
       await services.share.shareText(text);
     } catch {
-      dispatch(toastShown({ message: 'Could not share' }));
+      dispatch(toastShown({ message: 'Could not share', isError: true }));
     }
   };
 }

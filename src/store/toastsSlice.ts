@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/to
 
 interface ToastContent {
   message: string;
+  isError?: boolean;
   /** A button that dispatches action and dismisses the toast. */
   button?: { label: string; action: UnknownAction };
 }

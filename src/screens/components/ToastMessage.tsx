@@ -4,17 +4,18 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastDismissed, type Toast } from '../../store/toastsSlice';
 import { CONTROL_HEIGHT, createThemedStyles, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 const MESSAGE_DURATION_MS = 3000;
-const BUTTON_DURATION_MS = 5000;
+const LONG_DURATION_MS = 5000;
 
 export function ToastMessage({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { id, message, button } = toast;
-  const durationMs = button ? BUTTON_DURATION_MS : MESSAGE_DURATION_MS;
+  const { id, message, isError, button } = toast;
+  const durationMs = button || isError ? LONG_DURATION_MS : MESSAGE_DURATION_MS;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -23,8 +24,14 @@ export function ToastMessage({ toast }: { toast: Toast }): ReactElement {
   }, [dispatch, id, durationMs]);
 
   return (
-    <View style={styles.toast}>
-      <AppText role="status" color="resultText" numberOfLines={2} style={styles.message}>
+    <View style={[styles.toast, isError && styles.errorToast]}>
+      {isError && <Icon name="alert-circle-outline" color="onError" />}
+      <AppText
+        role="status"
+        color={isError ? 'onError' : 'resultText'}
+        numberOfLines={2}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {button && (
@@ -53,10 +60,13 @@ const useStyles = createThemedStyles(colors => ({
     width: '100%',
     maxWidth: 480,
     minHeight: CONTROL_HEIGHT,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
     borderRadius: RADII.control,
     backgroundColor: colors.resultSurface,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  errorToast: { backgroundColor: colors.error },
+  message: { flex: 1, marginRight: SPACING.sm, marginVertical: SPACING.sm },
   button: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACING.lg },
 }));

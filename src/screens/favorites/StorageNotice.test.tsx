@@ -6,7 +6,7 @@ import {
   getListedLabels,
   renderFavorites,
 } from '../../../test/favoritesScreen';
-import { pressButton } from '../../../test/renderApp';
+import { advanceTime, openTab, pressButton, submitEquation } from '../../../test/renderApp';
 
 async function renderWithFaults(faults: object) {
   const storage = createStorageWithFavorites(1);
@@ -20,6 +20,17 @@ test('a slow read shows progress and not the empty state', async () => {
 
   expect(screen.getByText('Loading favorites…')).toBeOnTheScreen();
   expect(screen.queryByText('No favorites yet')).toBeNull();
+});
+
+test('a failed save is still shown just before 5 seconds', async () => {
+  await renderWithFaults({ isWriteFailing: true });
+  await openTab('Balance');
+  await submitEquation('H2 + O2 -> H2O');
+
+  await pressButton('Save to Favorites');
+  await advanceTime(4900);
+
+  expect(screen.getByText('Could not save')).toBeOnTheScreen();
 });
 
 test('a failed read is reported', async () => {

@@ -41,10 +41,10 @@ export function createPersistence(storage: Storage): Persistence {
       if (keysChangedBeforeLoad.has(key)) {
         events.onSaveFailed();
       } else if (key === 'favorites') {
-        store.dispatch(toastShown({ message: 'Could not load favorites' }));
+        store.dispatch(toastShown({ message: 'Could not load favorites', isError: true }));
       }
     },
-    onSaveFailed: () => store.dispatch(toastShown({ message: 'Could not save' })),
+    onSaveFailed: () => store.dispatch(toastShown({ message: 'Could not save', isError: true })),
     onChanged: saveAllSlices,
   };
 
