@@ -45,6 +45,6 @@ export function mergeDuplicates(older: Favorite, newer: Favorite): Favorite {
   };
 }
 
-function hasDefaultLabel({ label, inputText }: Favorite): boolean {
+export function hasDefaultLabel({ label, inputText }: Favorite): boolean {
   return label === createDefaultLabel(inputText);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Favorite } from '../../store/favorite';
+import { hasDefaultLabel, type Favorite } from '../../store/favorite';
 import { formatDate } from '../../utils/format/formatDate';
 import { formatSpokenEquation } from '../../utils/format/formatSpokenEquation';
 import { splitBalancedText } from '../../utils/format/splitBalancedText';
@@ -25,6 +25,8 @@ interface FavoriteCardProps {
 export function FavoriteCard({ favorite, onLongPress, onAction }: FavoriteCardProps): ReactElement {
   const styles = useStyles();
   const { label, balancedText, createdAt } = favorite;
+  // A default label only repeats the equation, which then takes the emphasis.
+  const isNamed = !hasDefaultLabel(favorite);
   const dateText = `Saved ${formatDate(createdAt)}`;
 
   return (
@@ -43,8 +45,16 @@ export function FavoriteCard({ favorite, onLongPress, onAction }: FavoriteCardPr
         onLongPress={() => onLongPress(favorite)}
         style={styles.texts}
       >
-        <AppText variant="strong">{label}</AppText>
-        <EquationText species={splitBalancedText(balancedText)} variant="bodyMedium" />
+        <AppText
+          variant={isNamed ? 'strong' : 'caption'}
+          color={isNamed ? 'text' : 'textSecondary'}
+        >
+          {label}
+        </AppText>
+        <EquationText
+          species={splitBalancedText(balancedText)}
+          variant={isNamed ? 'bodyMedium' : 'strong'}
+        />
         <AppText variant="caption" color="textSecondary">
           {dateText}
         </AppText>

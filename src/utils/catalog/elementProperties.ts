@@ -51,7 +51,7 @@ export const ELEMENT_PROPERTIES = {
     'Electron affinity',
     'kJ/mol',
     element => element.electronAffinity,
-    'An element with no stable anion has no value.',
+    'No value: the anion is unstable, or the source has no reliable figure.',
   ),
   ionizationEnergy: defineProperty(
     'Ionization energy',

@@ -4,6 +4,7 @@ import type {
   FormulaFit,
 } from '../chemistry/composition/findFormula';
 import type { ElementError } from '../chemistry/composition/readCompositionForm';
+import { formatList } from './formatList';
 import { formatSignificant } from './formatNumber';
 import { formatQuantity, formatTypedQuantity } from './formatQuantity';
 import { typesetFormula } from './typesetFormula';
@@ -28,7 +29,7 @@ function getMoleRatios({ components }: Composition): number[] {
 function formatMoleRatio(composition: Composition): string {
   const symbols = composition.components.map(({ atomType }) => atomType.symbol);
   const ratios = getMoleRatios(composition).map(ratio => formatSignificant(ratio, 3));
-  return `${symbols.join(' : ')} = ${ratios.join(' : ')}`;
+  return `${symbols.join(' : ')} = ${ratios.join('\u00A0:\u00A0')}`;
 }
 
 export function describeNoFormula(
@@ -58,7 +59,7 @@ export function describeUncertainFit(alternatives: FormulaFit[], hasMolarMass: b
     typesetFormula((fit.molecular ?? fit.empirical).formula),
   );
   return formulas.length > 0
-    ? `These figures could also be ${formulas.join(' or ')}. ${advice} would settle it.`
+    ? `These figures could also be ${formatList(formulas, 'or')}. ${advice} would settle it.`
     : 'The figures do not single out this formula, as is common with measured data. The last step compares them with it.';
 }
 

@@ -32,7 +32,7 @@ const MAX_QUOTED_LENGTH = 24;
 const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> = {
   unknown_symbol: ({ text, position }) => [
     `Unknown element '${text}' ${position}`,
-    'A symbol is a capital letter, or a capital and a small letter, as in C or Cl.',
+    'No element has this symbol. Check its spelling and its capitals, as in C or Cl.',
   ],
   unknown_name: ({ text, position }) => [
     `Unknown element or name '${text}' ${position}`,
@@ -140,8 +140,8 @@ const MESSAGES: Record<ErrorCause, (values: MessageValues) => [string, string]> 
     'Put spaces around the arrow, or type ->, to tell it from a double bond.',
   ],
   ambiguous_case: ({ text }) => [
-    `Which capitals does '${text}' have?`,
-    'They decide the elements: Co is cobalt, and CO is carbon monoxide.',
+    `How is '${text}' capitalized?`,
+    'Capitals decide the elements: Co is cobalt, and CO is carbon monoxide.',
   ],
   ambiguous_charge: ({ text }) => [
     `Which ion is '${text}'?`,

@@ -38,7 +38,7 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
 
   function getMolesWorking(): string {
     if (givenKind === 'particles') {
-      return `n = N ÷ NA = ${formatTypedQuantity({ ...given, unit: '' })} ÷ ${avogadroText}`;
+      return `n = N ÷ Avogadro’s number = ${formatTypedQuantity({ ...given, unit: '' })} ÷ ${avogadroText}`;
     }
     if (givenKind === 'g') {
       return `n = m ÷ M = ${givenText} ÷ ${molarMassText}`;
@@ -57,7 +57,7 @@ export function formatConversion(conversion: Conversion, sigFigs: number): ToolA
     g: createStep('Find the mass', `m = n × M = ${molesText} × ${molarMassText}`, massText),
     particles: createStep(
       'Count the particles',
-      `N = n × NA = ${molesText} × ${avogadroText}`,
+      `N = n × Avogadro’s number = ${molesText} × ${avogadroText}`,
       particlesText,
     ),
     L: volumeL === null ? null : createStep('Find the volume', volumeWorking, volumeText),

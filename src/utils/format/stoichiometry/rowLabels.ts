@@ -47,7 +47,7 @@ export function formatRowError(error: RowError, isSolution: boolean): string {
     case 'invalid_number':
       return formatNumberError(error.cause);
     case 'ambiguous_volume':
-      return 'Choose below what this is the volume of.';
+      return 'Answer the question below.';
     case 'no_volume_basis':
       return isSolution
         ? 'A volume of solution needs a concentration.'
