@@ -11,8 +11,6 @@ import { useOpenDetail } from './useOpenDetail';
 const PAGE_SIZE = 200;
 /** New results start at the top, even when they share a row with the previous ones. */
 const SCROLL_ANCHORING = { disabled: true };
-/** Each keystroke renders the off-screen rows too, so a search keeps fewer of them ready. */
-const DRAW_DISTANCES = { browse: 250, search: 60 };
 
 interface SubstanceListProps {
   substances: Substance[];
@@ -64,7 +62,6 @@ export function SubstanceList({
         substances.length > loadedCount && setLoadedCount(loadedCount + PAGE_SIZE)
       }
       onEndReachedThreshold={3}
-      drawDistance={query === '' ? DRAW_DISTANCES.browse : DRAW_DISTANCES.search}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
