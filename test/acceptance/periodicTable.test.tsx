@@ -188,7 +188,7 @@ describe('the element sheet', () => {
     ['Mercury', 'State at 25 °C: Liquid'],
     ['Neon', 'Density: 0.8248 g/L (ideal gas, 25 °C, 1 atm)'],
     ['Argon', 'Density: 1.633 g/L (ideal gas, 25 °C, 1 atm)'],
-    ['Oganesson', 'Atomic mass: [294] g/mol'],
+    ['Oganesson', 'Atomic mass: [294] g/mol, of a long-lived isotope'],
     ['Neon', 'Electronegativity: —'],
     ['Carbon', 'Boiling point: 3825 °C (sublimes)'],
     ['Iron', 'Oxidation states: +2, +3'],

@@ -45,14 +45,18 @@ export function KeyFigures({ element }: { element: Element }): ReactElement {
   const temperatureUnit = useAppSelector(selectTemperatureUnit);
   return (
     <PropertyGrid>
-      {KEY_PROPERTIES.map(({ name, formatValue, getUnit }) => (
-        <PropertyTile
-          key={name}
-          name={name}
-          value={formatValue(element, temperatureUnit)}
-          unit={getUnit(temperatureUnit)}
-        />
-      ))}
+      {KEY_PROPERTIES.map(({ name, formatValue, getUnit }) => {
+        const value = formatValue(element, temperatureUnit);
+        return (
+          <PropertyTile
+            key={name}
+            name={name}
+            value={value}
+            unit={getUnit(temperatureUnit)}
+            note={value.startsWith('[') ? 'of a long-lived isotope' : undefined}
+          />
+        );
+      })}
     </PropertyGrid>
   );
 }
