@@ -6,6 +6,7 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const DEFAULT_FONT_SIZE = 16;
 const LARGE_TEXT_SCALE = 1.5;
 const TRANSITION_DURATION_MS = 400;
+const IDLE_TIMEOUT_MS = 5000;
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const LAYOUTS = {
@@ -77,7 +78,11 @@ export function captureState(
       await reachState(page);
       await page.evaluate(() => document.fonts.ready);
       // Deferred content mounts in background renders, which end before the page is idle.
-      await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+      // The timeout is needed because Chromium does not guarantee an idle period.
+      await page.evaluate(
+        timeout => new Promise(resolve => requestIdleCallback(resolve, { timeout })),
+        IDLE_TIMEOUT_MS,
+      );
       if (layoutName === 'large-text') {
         await enlargeText(page);
       }
