@@ -43,6 +43,9 @@ export function scaleToIntegers(counts: Count[]): bigint[] {
     if (typeof count !== 'number') {
       return (count.s * count.n * denominator) / count.d;
     }
-    return count === 0 ? 0n : BigInt(count) * denominator;
+    if (count === 0) {
+      return 0n;
+    }
+    return denominator === 1n ? BigInt(count) : BigInt(count) * denominator;
   });
 }

@@ -10,24 +10,33 @@ export interface ConservationMatrix {
   rows: bigint[][];
 }
 
+interface CountMatrix {
+  labels: string[];
+  rows: Count[][];
+}
+
+function findOrAddRow({ labels, rows }: CountMatrix, label: string, columnCount: number): Count[] {
+  let rowIndex = labels.indexOf(label);
+  if (rowIndex === -1) {
+    rowIndex = labels.length;
+    labels.push(label);
+    rows.push(new Array<Count>(columnCount).fill(0));
+  }
+  return rows[rowIndex];
+}
+
 export function buildMatrix(terms: Term[]): ConservationMatrix {
-  const labels: string[] = [];
-  const rows: Count[][] = [];
-  const getRow = (label: string): Count[] => {
-    if (!labels.includes(label)) {
-      labels.push(label);
-      rows.push(terms.map(() => 0));
-    }
-    return rows[labels.indexOf(label)];
-  };
+  const matrix: CountMatrix = { labels: [], rows: [] };
   terms.forEach(({ text, formula }, columnIndex) => {
-    const sign = text.side === 'reactant' ? 1 : -1;
+    const isReactant = text.side === 'reactant';
     for (const { type, count } of formula.atoms) {
-      getRow(type.symbol)[columnIndex] = multiplyCounts(count, sign);
+      const row = findOrAddRow(matrix, type.symbol, terms.length);
+      row[columnIndex] = isReactant ? count : multiplyCounts(count, -1);
     }
     if (formula.charge !== 0) {
-      getRow(CHARGE_LABEL)[columnIndex] = sign * formula.charge;
+      const row = findOrAddRow(matrix, CHARGE_LABEL, terms.length);
+      row[columnIndex] = isReactant ? formula.charge : -formula.charge;
     }
   });
-  return { labels, rows: rows.map(scaleToIntegers) };
+  return { labels: matrix.labels, rows: matrix.rows.map(scaleToIntegers) };
 }

@@ -27,6 +27,7 @@ interface Scanner {
 const CLOSING_BRACKETS: Record<string, string | undefined> = { '(': ')', '[': ']', '{': '}' };
 const COUNT = /\d+(?:[./]\d+)?/y;
 const MULTIPLIER = new RegExp(NUMBER_PATTERN, 'y');
+const NUMBER_CONTINUATIONS = new Set('0123456789.,/ ');
 const HYDRATE_DOT = / *· */y;
 const SPACES = / */y;
 const BOND = /(?:[-=≡]| *[=≡] *| +(?=[([]))(?=[A-Za-z([])/y;
@@ -45,6 +46,11 @@ function parseNumber(scanner: Scanner, pattern: RegExp): Count {
   const { text, index, offset } = scanner;
   if (!isDigit(text.charAt(index))) {
     return 1;
+  }
+  // Most counts are one digit from 1 to 9, which needs no pattern.
+  if (text[index] !== '0' && !NUMBER_CONTINUATIONS.has(text.charAt(index + 1))) {
+    scanner.index++;
+    return Number(text[index]);
   }
   const digits = skipMatch(scanner, pattern);
   if (digits[0] === '0' && digits[1] !== '.' && digits[1] !== ',') {
