@@ -29,6 +29,7 @@ export function FormScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const focusedFieldRef = useRef<HostInstance | null>(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(Infinity);
 
   const revealView = useCallback((view: HostInstance | null, clearance: number) => {
     const scrollView = scrollViewRef.current;
@@ -67,7 +68,12 @@ export function FormScrollView({
         onScroll={event => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}
-        onLayout={() => revealView(focusedFieldRef.current, FIELD_CLEARANCE)}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height < viewportHeightRef.current) {
+            revealView(focusedFieldRef.current, FIELD_CLEARANCE);
+          }
+          viewportHeightRef.current = layout.height;
+        }}
         {...scrollViewProps}
       />
     </FocusedFieldContext>
